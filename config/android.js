@@ -1,0 +1,1 @@
+module.exports = { settings: { package: 'app.doorstep.checklist' }, plugins: [] };

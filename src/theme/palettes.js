@@ -1,0 +1,92 @@
+// Every color is #rrggbb or #rrggbbaa, the two forms that the native widget views parse.
+
+function createDarkTint(glyph) {
+  const fourteenPercentAlpha = '24';
+  return { fill: `${glyph}${fourteenPercentAlpha}`, glyph };
+}
+
+const SHARED_COLORS = {
+  checkedFill: '#43cea2',
+  onCheckedFill: '#111827',
+  onHeader: '#ffffff',
+  headerButtonFill: '#ffffff29',
+  headerCardFill: '#06243d38',
+  headerOutline: '#ffffff33',
+  headerAccent: '#5ff0c2',
+  switchThumb: '#ffffff',
+  wallpaperTop: '#0f2d55',
+  wallpaperBottom: '#17797c',
+  phoneFrame: '#08182b',
+  lockWidgetFill: '#ffffff24',
+  transparent: '#00000000',
+};
+
+export const LIGHT_PALETTE = {
+  ...SHARED_COLORS,
+  background: '#f6fdff',
+  card: '#ffffff',
+  text: '#111827',
+  secondaryText: '#55616f',
+  primary: '#185a9d',
+  onPrimary: '#ffffff',
+  tonalFill: '#e4f0f9',
+  successText: '#0b7a5c',
+  successFill: '#dcf6ec',
+  danger: '#c62f36',
+  onDanger: '#ffffff',
+  dangerFill: '#ffeef0',
+  border: '#e1ebf1',
+  outline: '#7b8a9b',
+  remainingStripe: '#185a9d',
+  headerStart: '#185a9d',
+  headerEnd: '#0b7f86',
+  snackbar: '#111827',
+  onSnackbar: '#ffffff',
+  snackbarAction: '#43cea2',
+  scrim: '#0b122099',
+  shadow: '#185a9d1a',
+  tints: {
+    blue: { fill: '#e1eefb', glyph: '#185a9d' },
+    orange: { fill: '#ffeadb', glyph: '#b4470f' },
+    amber: { fill: '#fff3c9', glyph: '#8a6100' },
+    teal: { fill: '#d9f5f5', glyph: '#0b7378' },
+    green: { fill: '#dcf6ec', glyph: '#0b7a5c' },
+    violet: { fill: '#ece6fc', glyph: '#5f43b8' },
+    rose: { fill: '#ffe4e8', glyph: '#b52d4b' },
+  },
+};
+
+export const DARK_PALETTE = {
+  ...SHARED_COLORS,
+  background: '#0b1220',
+  card: '#141e30',
+  text: '#e6eef2',
+  secondaryText: '#a3b1c2',
+  primary: '#43cea2',
+  onPrimary: '#0b1220',
+  tonalFill: '#17303a',
+  successText: '#43cea2',
+  successFill: '#12332f',
+  danger: '#ff8a8d',
+  onDanger: '#0b1220',
+  dangerFill: '#3a1f2b',
+  border: '#223047',
+  outline: '#7b8a9b',
+  remainingStripe: '#56a3ef',
+  headerStart: '#123d6b',
+  headerEnd: '#0a565c',
+  snackbar: '#2a3a55',
+  onSnackbar: '#ffffff',
+  snackbarAction: '#6fe0bb',
+  scrim: '#000000b3',
+  shadow: '#00000033',
+  tints: {
+    blue: createDarkTint('#8cc2f7'),
+    orange: createDarkTint('#ffab78'),
+    amber: createDarkTint('#ffd866'),
+    teal: createDarkTint('#63dcde'),
+    green: createDarkTint('#6fe0bb'),
+    violet: createDarkTint('#bfadf7'),
+    rose: createDarkTint('#ff9fb2'),
+  },
+};
