@@ -1,0 +1,33 @@
+// Texts that both the screens and the widgets show.
+export const STATUS_MESSAGES = {
+  en: {
+    checked: (time) => `checked ${time}`,
+    lastChecked: (time) => `last checked ${time}`,
+    notChecked: 'not checked',
+    leftToCheck: (count) => `${count} left to check`,
+    allChecked: 'All checked',
+    nothingToCheck: 'Nothing to check yet',
+    addItem: 'Add item',
+    parking: 'Parking',
+    noFloor: 'No floor saved',
+    basementFloor: (level) => `basement ${level}`,
+    upperFloor: (level) => `floor ${level}`,
+    floorUp: 'Floor up',
+    floorDown: 'Floor down',
+  },
+  ko: {
+    checked: (time) => `${time} 확인`,
+    lastChecked: (time) => `마지막 확인 ${time}`,
+    notChecked: '확인 전',
+    leftToCheck: (count) => `${count}개 남았어요`,
+    allChecked: '모두 확인했어요',
+    nothingToCheck: '아직 확인할 게 없어요',
+    addItem: '항목 추가',
+    parking: '주차',
+    noFloor: '저장한 층 없음',
+    basementFloor: (level) => `지하 ${level}층`,
+    upperFloor: (level) => `${level}층`,
+    floorUp: '한 층 위로',
+    floorDown: '한 층 아래로',
+  },
+};
