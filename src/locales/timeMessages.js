@@ -3,6 +3,7 @@ export const TIME_MESSAGES = {
   en: {
     clock12Pattern: 'h:mm a',
     clock24Pattern: 'HH:mm',
+    lockScreenClock12Pattern: 'h:mm',
     shortDatePattern: 'MMM d',
     longDatePattern: 'EEEE, MMMM d',
     dayHeading: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
@@ -28,6 +29,7 @@ export const TIME_MESSAGES = {
   ko: {
     clock12Pattern: 'a h:mm',
     clock24Pattern: 'HH:mm',
+    lockScreenClock12Pattern: 'h:mm',
     shortDatePattern: 'M월 d일',
     longDatePattern: 'M월 d일 EEEE',
     dayHeading: { today: '오늘', yesterday: '어제', tomorrow: '내일' },

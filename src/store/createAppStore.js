@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createSynchronizer } from './createSynchronizer';
 import { createTaskQueue } from './createTaskQueue';
+import { createUndoSlice } from './createUndoSlice';
 import { createErrorLog } from './errorLog';
 import { readRenderOptions } from './readRenderOptions';
 import { saveRecords } from './recordStorage';
@@ -118,6 +119,7 @@ export function createAppStore(adapters) {
       /** What the user has yet to be told, oldest first: `{ code, command?, errorCode? }`. */
       notices: [],
       errorLog,
+      ...createUndoSlice(setState, getState),
 
       /** Reads the snapshot, applies a due return and retries the pending commands. */
       loadSnapshot() {

@@ -3,7 +3,3 @@ export const RADII = { header: 24, summaryCard: 18, card: 14, badge: 8, pill: 99
 export const SCREEN_MARGIN = 16;
 
 export const MIN_TOUCH_SIZE = 44;
-
-export const PRESSED_OPACITY = 0.65;
-
-export const DISABLED_OPACITY = 0.4;

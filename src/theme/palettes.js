@@ -18,6 +18,7 @@ const SHARED_COLORS = {
   wallpaperBottom: '#17797c',
   phoneFrame: '#08182b',
   lockWidgetFill: '#ffffff24',
+  floatingShadow: '#0b122040',
   transparent: '#00000000',
 };
 

@@ -18,3 +18,6 @@ export const TEXT_VARIANTS = {
   captionBold: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
 };
+
+/** Limits the font scale of bars that do not scroll, so that they leave room for the content. */
+export const FIXED_BAR_MAX_FONT_SCALE = 1.3;

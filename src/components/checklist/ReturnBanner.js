@@ -1,0 +1,36 @@
+import { useRecords, useRenderOptions, useSubmitCommand } from '../../hooks/useAppStore';
+import { useMessages } from '../../hooks/useMessages';
+import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
+import { formatTimePhrase } from '../../utils/formatTime';
+import AppText from '../AppText';
+import Banner from '../Banner';
+
+/** Shown when no item remains. */
+export default function ReturnBanner({ acceptPress }) {
+  const messages = useMessages(CHECKLIST_MESSAGES);
+  const renderOptions = useRenderOptions();
+  const submitCommand = useSubmitCommand();
+  const { returnAt } = useRecords('cycle');
+
+  function handleCheckAgain(pressEvent) {
+    if (acceptPress(pressEvent)) submitCommand({ type: 'restartCycle' });
+  }
+
+  return (
+    <Banner
+      variant="success"
+      iconName="clock-outline"
+      actionLabel={messages.checkAgain}
+      onAction={handleCheckAgain}
+    >
+      <AppText variant="label">
+        {returnAt ? messages.returnSubject : messages.leavingAgain}
+        {returnAt && (
+          <AppText variant="labelBold">
+            {messages.returnTime(formatTimePhrase(returnAt, renderOptions))}
+          </AppText>
+        )}
+      </AppText>
+    </Banner>
+  );
+}

@@ -1,0 +1,86 @@
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useRecords, useRenderOptions } from '../../hooks/useAppStore';
+import { useChecklist } from '../../hooks/useChecklist';
+import { useMessages } from '../../hooks/useMessages';
+import { usePalette } from '../../hooks/usePalette';
+import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
+import { STATUS_MESSAGES } from '../../locales/statusMessages';
+import { RADII } from '../../theme/metrics';
+import { FIXED_BAR_MAX_FONT_SCALE } from '../../theme/typography';
+import { formatStandaloneTime, formatTimestamp } from '../../utils/formatTime';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import ProgressRing from './ProgressRing';
+
+export default function SummaryCard() {
+  const palette = usePalette();
+  const messages = useMessages(CHECKLIST_MESSAGES);
+  const statusMessages = useMessages(STATUS_MESSAGES);
+  const renderOptions = useRenderOptions();
+  const { allDoneAt } = useRecords('cycle');
+  const { status, remainingItems, doneItems, completedAt } = useChecklist();
+  const isAllChecked = status === 'allChecked';
+  const itemCount = remainingItems.length + doneItems.length;
+  const checkMarkScale = useAnimatedNumber(isAllChecked ? 1 : 0);
+
+  function getSubtitle() {
+    if (isAllChecked) return formatStandaloneTime(completedAt, renderOptions);
+    if (allDoneAt) return messages.lastAllChecked(formatTimestamp(allDoneAt, renderOptions));
+    return messages.gestureHint;
+  }
+
+  if (status === 'empty') return null;
+  return (
+    <View
+      accessible
+      style={[
+        styles.card,
+        { backgroundColor: palette.headerCardFill, borderColor: palette.headerOutline },
+      ]}
+    >
+      <ProgressRing progress={isAllChecked ? 1 : doneItems.length / itemCount}>
+        {isAllChecked ? (
+          <Animated.View style={{ transform: [{ scale: checkMarkScale }] }}>
+            <Icon name="check-bold" size={26} color="onHeader" />
+          </Animated.View>
+        ) : (
+          <AppText
+            aria-hidden
+            variant={itemCount < 10 ? 'bodyBold' : 'captionBold'}
+            color="onHeader"
+            isTabular
+            allowFontScaling={false}
+          >
+            {`${doneItems.length}/${itemCount}`}
+          </AppText>
+        )}
+      </ProgressRing>
+      <View style={styles.texts}>
+        <AppText variant="title" color="onHeader" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
+          {isAllChecked
+            ? statusMessages.allChecked
+            : statusMessages.leftToCheck(remainingItems.length)}
+        </AppText>
+        <AppText variant="label" color="onHeader" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
+          {getSubtitle()}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    marginTop: 12,
+    marginBottom: 2,
+    padding: 14,
+    borderWidth: 1,
+    borderRadius: RADII.summaryCard,
+  },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,18 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useContentPadding } from '../../hooks/useContentPadding';
+
+export default function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }) {
+  const contentPadding = useContentPadding();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentPadding, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

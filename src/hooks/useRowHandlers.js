@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+
+import { useItemCommand } from './useItemCommand';
+import { isChecked } from '../core/checklist';
+
+/** Returns the callback props of every `ChecklistRow`. They are stable, so rows stay memoized. */
+export function useRowHandlers(acceptPress) {
+  const navigation = useNavigation();
+  const submitItemCommand = useItemCommand();
+  const lastSwipedRowRef = useRef(null);
+
+  return useMemo(
+    () => ({
+      onToggle(item, pressEvent) {
+        if (acceptPress(pressEvent))
+          submitItemCommand(isChecked(item) ? 'uncheckItem' : 'checkItem', item.id);
+      },
+      onEdit(item) {
+        navigation.navigate('EditItem', { itemId: item.id });
+      },
+      /** `pressEvent` is absent for the accessibility action. */
+      onDelete(item, pressEvent) {
+        if (!pressEvent || acceptPress(pressEvent)) submitItemCommand('deleteItem', item.id);
+      },
+      /** Closes the previously swiped row, so that at most one Delete button shows. */
+      onSwipeStart(swipeableRef) {
+        const previousSwipeableRef = lastSwipedRowRef.current;
+        if (previousSwipeableRef !== swipeableRef) previousSwipeableRef?.current?.close();
+        lastSwipedRowRef.current = swipeableRef;
+      },
+    }),
+    [acceptPress, navigation, submitItemCommand],
+  );
+}
