@@ -30,7 +30,9 @@ describe('ICON_RULES', () => {
   });
 
   test('uses only icon keys from the catalog', () => {
-    expect(ICON_RULES.filter(({ iconKey }) => !ICON_CATALOG.has(iconKey))).toEqual([]);
+    expect(
+      ICON_RULES.filter(({ iconKey }) => iconKey !== null && !ICON_CATALOG.has(iconKey)),
+    ).toEqual([]);
   });
 
   test('has a rule for every catalog icon', () => {

@@ -1,4 +1,4 @@
-import { createRule } from './createRule';
+import { createLetterRule, createRule } from './createRule';
 
 /**
  * Tier 1: words and phrases that contain another icon's keyword ("curling iron", "turkey",
@@ -133,6 +133,6 @@ export const COMPOUND_RULES = [
     `skylight, close shades, the shades, shades down, lower shades, window shade, 창문, 방범창`,
   ),
 
-  // No icon depicts these, so the neutral one replaces a wrong match such as "pill" or "key".
-  createRule('star', `pillow, keyboard, keypad, keynote, wheels, 낮잠 이불, 낮잠이불`),
+  // No icon depicts these, so the letter replaces a wrong match such as "pill" or "key".
+  createLetterRule(`pillow, keyboard, keypad, keynote, wheels, 낮잠 이불, 낮잠이불`),
 ];

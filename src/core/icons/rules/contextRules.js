@@ -1,4 +1,4 @@
-import { createRule } from './createRule';
+import { createLetterRule, createRule } from './createRule';
 
 /**
  * Tier 5: places, activities and verbs, which decide only when the name has no object
@@ -68,7 +68,7 @@ export const CONTEXT_RULES = [
 
   // These contain "lock".
   createRule('alarm', `clock`),
-  createRule('star', `block`),
+  createLetterRule(`block`),
   createRule('door', `lock, bolt, 현관, 잠금, 잠갔, 잠궜, 🔒, 🔐`),
   createRule('laptop', `엘지 그램, 엘지그램, lg 그램, lg그램, 서피스`),
   createRule('plant', `garden, 정원`),

@@ -19,3 +19,8 @@ export function createRule(iconKey, keywordList) {
     },
   };
 }
+
+/** Returns a rule for words that contain a later keyword by accident, and so get their letter. */
+export function createLetterRule(keywordList) {
+  return createRule(null, keywordList);
+}

@@ -1,4 +1,4 @@
-import { createRule } from './createRule';
+import { createLetterRule, createRule } from './createRule';
 
 /**
  * Tier 4: generic nouns, which a specific object overrides ("trash bag", "냉장고 문"). They
@@ -10,12 +10,9 @@ export const GENERIC_RULES = [
   createRule('ticket', `booking, reservation, 예약`),
   createRule('alarm', `약속`),
   createRule('laundry', `이불 널, 이불 빨, 이불 털`),
-  createRule(
-    'star',
-    `monkey, donkey, whiskey, mickey, spill, caterpillar, delight, slight, daylight, gasket,
+  createLetterRule(`monkey, donkey, whiskey, mickey, spill, caterpillar, delight, slight, daylight, gasket,
     facebook, _idea, 이불, 불편, 불참, 불량, 불교, 불경, 요약, 절약, 청약, 해약, 약간, 약도_,
-    약관`,
-  ),
+    약관`),
   createRule('wallet', `환불, 지불`),
   createRule('car', `gasoline`),
   createRule('key', `key`),
@@ -68,11 +65,8 @@ export const GENERIC_RULES = [
   createRule('door', `방문 닫, 방문닫, 방문 잠, 방문 열, 안방문`),
   createRule('cart', `주문`),
   createRule('phone', `문자, 문의`),
-  createRule(
-    'star',
-    `outdoor, indoor, navigate, tailgate, _방문, 질문, 문제, 문화, 전문, 지문, 조문, 한문, 영문,
-    문법`,
-  ),
+  createLetterRule(`outdoor, indoor, navigate, tailgate, _방문, 질문, 문제, 문화, 전문, 지문, 조문, 한문, 영문,
+    문법`),
   createRule('door', `door, deadbolt, dead bolt, gate, latch, chain on, 문, 도어, 걸쇠, 🚪`),
   createRule('water', `water, 💧, 💦`),
 ];
