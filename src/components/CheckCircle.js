@@ -1,24 +1,21 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
-import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import ScaleIn from './ScaleIn';
 import { usePalette } from '../hooks/usePalette';
 
 const SIZE = 28;
-const START_SCALE = 0.5;
 
 export default function CheckCircle({ isChecked }) {
   const palette = usePalette();
-  const scale = useAnimatedNumber(isChecked ? 1 : START_SCALE);
-
-  if (!isChecked)
-    return <View style={[styles.circle, styles.unchecked, { borderColor: palette.outline }]} />;
   return (
-    <Animated.View
-      style={[styles.circle, { backgroundColor: palette.checkedFill, transform: [{ scale }] }]}
-    >
-      <Icon name="check-bold" size={17} color="onCheckedFill" />
-    </Animated.View>
+    <View style={[styles.circle, { borderColor: palette.outline }, !isChecked && styles.unchecked]}>
+      <ScaleIn isVisible={isChecked}>
+        <View style={[styles.circle, { backgroundColor: palette.checkedFill }]}>
+          <Icon name="check-bold" size={17} color="onCheckedFill" />
+        </View>
+      </ScaleIn>
+    </View>
   );
 }
 

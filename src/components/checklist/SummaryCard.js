@@ -1,6 +1,5 @@
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useRecords, useRenderOptions } from '../../hooks/useAppStore';
 import { useChecklist } from '../../hooks/useChecklist';
 import { useMessages } from '../../hooks/useMessages';
@@ -12,6 +11,7 @@ import { FIXED_BAR_MAX_FONT_SCALE } from '../../theme/typography';
 import { formatStandaloneTime, formatTimestamp } from '../../utils/formatTime';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import ScaleIn from '../ScaleIn';
 import ProgressRing from './ProgressRing';
 
 export default function SummaryCard() {
@@ -23,7 +23,6 @@ export default function SummaryCard() {
   const { status, remainingItems, doneItems, completedAt } = useChecklist();
   const isAllChecked = status === 'allChecked';
   const itemCount = remainingItems.length + doneItems.length;
-  const checkMarkScale = useAnimatedNumber(isAllChecked ? 1 : 0);
 
   function getSubtitle() {
     if (isAllChecked) return formatStandaloneTime(completedAt, renderOptions);
@@ -41,11 +40,10 @@ export default function SummaryCard() {
       ]}
     >
       <ProgressRing progress={isAllChecked ? 1 : doneItems.length / itemCount}>
-        {isAllChecked ? (
-          <Animated.View style={{ transform: [{ scale: checkMarkScale }] }}>
-            <Icon name="check-bold" size={26} color="onHeader" />
-          </Animated.View>
-        ) : (
+        <ScaleIn isVisible={isAllChecked}>
+          <Icon name="check-bold" size={26} color="onHeader" />
+        </ScaleIn>
+        {!isAllChecked && (
           <AppText
             aria-hidden
             variant={itemCount < 10 ? 'bodyBold' : 'captionBold'}
