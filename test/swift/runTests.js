@@ -1,0 +1,26 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { requireEsModule } = require('./requireEsModule');
+const {
+  hasSwiftToolchain,
+  MISSING_TOOLCHAIN_MESSAGE,
+  PROJECT_ROOT,
+  runSwift,
+  SWIFT_ENVIRONMENT,
+} = require('./toolchain');
+const { writeCoreBundle } = require('../../plugins/ios/writeCoreBundle');
+
+function writeFixtures() {
+  process.env.TZ = SWIFT_ENVIRONMENT.TZ;
+  const { FIXTURES } = requireEsModule('test/swift/fixtures.js');
+  fs.writeFileSync(path.join(PROJECT_ROOT, '.build/fixtures.json'), JSON.stringify(FIXTURES));
+}
+
+if (!hasSwiftToolchain()) {
+  console.error(`Cannot run the Swift tests: ${MISSING_TOOLCHAIN_MESSAGE}`);
+  process.exit(1);
+}
+writeCoreBundle(PROJECT_ROOT);
+writeFixtures();
+process.exit(runSwift(['test', ...process.argv.slice(2)]).status ?? 1);
