@@ -68,3 +68,14 @@ export function checkItems(state, itemIds, now = NOW) {
     now,
   );
 }
+
+/** Returns the state of an onboarded user with the items of `buildItems(...definitions)`. */
+export function buildChecklistState(definitions, returnDelay = '1h') {
+  return buildState({ items: buildItems(...definitions), settings: { returnDelay } });
+}
+
+/** Adds a repeating item with an automatic icon. The id defaults to the name in lower case. */
+export function buildAddCommand(name, overrides) {
+  const itemId = name.toLowerCase();
+  return { type: 'addItem', itemId, name, repeat: true, manualIconKey: null, ...overrides };
+}
