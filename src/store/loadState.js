@@ -25,18 +25,9 @@ export async function loadState(snapshotText, keyValueStorage) {
       : { ...snapshot, state: createInitialState(), noticeCode: 'recordsSkipped' };
   }
 
-  const backup = validateRecords(storedRecords);
-  if (!snapshot.state) {
-    return {
-      state: backup.state,
-      invalidRecords: [...snapshot.invalidRecords, ...backup.invalidRecords],
-      noticeCode: getRepairNoticeCode(backup.invalidRecords.length),
-    };
-  }
-  const { state, skippedCount } = recoverRecords(snapshot, backup);
-  return { ...snapshot, state, noticeCode: getRepairNoticeCode(skippedCount) };
-}
-
-function getRepairNoticeCode(skippedCount) {
-  return skippedCount > 0 ? 'recordsSkipped' : 'recordsRestored';
+  const { hasSkippedRecords, ...recovered } = recoverRecords(
+    snapshot,
+    validateRecords(storedRecords),
+  );
+  return { ...recovered, noticeCode: hasSkippedRecords ? 'recordsSkipped' : 'recordsRestored' };
 }
