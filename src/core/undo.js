@@ -1,3 +1,5 @@
+import { rescheduleReturn } from './cycle';
+
 const UNDO_RECORD_KINDS = ['items', 'cycle', 'history'];
 
 function pickUndoRecords(state) {
@@ -23,7 +25,7 @@ export function canRestoreChecklist(state, { expectedRecords }) {
 }
 
 export function restoreChecklist(state, command) {
-  return canRestoreChecklist(state, command)
-    ? { ...state, ...pickUndoRecords(command.previousRecords) }
-    : state;
+  if (!canRestoreChecklist(state, command)) return state;
+  // The delay setting can have changed since the restored `returnAt` was computed.
+  return rescheduleReturn({ ...state, ...pickUndoRecords(command.previousRecords) });
 }

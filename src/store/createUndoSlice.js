@@ -8,7 +8,7 @@ export function createUndoSlice(setState, getState) {
     /** `{ commandType, itemName, remainingCount, hasCompletedCycle, undoCommand }`, or null. */
     undoOffer: null,
 
-    /** Returns the new `undoOffer`, or null when the item of `command` no longer exists. */
+    /** Returns the new `undoOffer`, or null when `command` changes nothing. */
     submitUndoableCommand(command) {
       const previousState = getState().visibleState;
       const item = findById(previousState.items, command.itemId);
@@ -16,6 +16,8 @@ export function createUndoSlice(setState, getState) {
 
       getState().submitCommand(command);
       const nextState = getState().visibleState;
+      if (nextState === previousState) return null;
+
       const { allDoneAt } = nextState.cycle;
       const undoOffer = {
         commandType: command.type,
