@@ -6,7 +6,6 @@ import { createTaskQueue } from './createTaskQueue';
 import { createUndoSlice } from './createUndoSlice';
 import { createErrorLog } from './errorLog';
 import { readRenderOptions } from './readRenderOptions';
-import { saveRecords } from './recordStorage';
 import { replayCommands } from './replayCommands';
 import { assertWidgetCommand } from '../core/commands';
 
@@ -16,10 +15,9 @@ import { assertWidgetCommand } from '../core/commands';
  * No action rejects; a failure is logged and shows in `loadStatus` or `hasSaveFailed`.
  */
 export function createAppStore(adapters) {
-  const { clock, keyValueStorage } = adapters;
+  const { clock } = adapters;
   const enqueueTask = createTaskQueue();
   const errorLog = createErrorLog(adapters);
-  const errorCodeByCommittedCommand = new WeakMap();
 
   return createStore((setState, getState) => {
     function updateState(changes) {
@@ -37,55 +35,26 @@ export function createAppStore(adapters) {
 
     const synchronizer = createSynchronizer({ adapters, errorLog, getState, updateState });
 
-    /** Resolves to whether `operation` succeeded, and logs its error otherwise. */
-    async function tryOperation(operationName, operation) {
-      try {
-        await operation();
-        return true;
-      } catch (error) {
-        await errorLog.logFailure(operationName, error);
-        return false;
-      }
-    }
-
-    async function reloadWidgets() {
-      const { committedState } = getState();
-      if (!committedState) return;
-      await tryOperation('reloadWidgets', () => adapters.reloadWidgets(committedState));
-    }
-
     async function readSnapshot() {
-      const hasRead = await tryOperation('readSnapshot', synchronizer.readSnapshot);
+      const hasRead = await synchronizer.tryRead();
       if (hasRead) setState({ loadStatus: 'ready' });
       return hasRead;
     }
 
-    async function commitPendingCommands() {
-      const { hasWritten, results } = await synchronizer.commitPendingCommands();
-      results.forEach((errorCode, pending) => errorCodeByCommittedCommand.set(pending, errorCode));
-      await tryOperation('saveRecords', () =>
-        saveRecords(keyValueStorage, getState().committedState),
-      );
-      if (hasWritten || results.size > 0) await reloadWidgets();
-    }
-
     function reportSaveFailure() {
-      synchronizer.markPendingCommandsAsFailed();
+      for (const pendingCommand of getState().pendingCommands) pendingCommand.hasFailed = true;
       setState({ hasSaveFailed: true });
     }
 
     async function runLoadTask() {
-      if (!(await readSnapshot())) {
-        setState({ loadStatus: 'failed' });
-      } else if (!(await tryOperation('commit', commitPendingCommands))) {
-        reportSaveFailure();
-      }
+      if (!(await readSnapshot())) setState({ loadStatus: 'failed' });
+      else if (!(await synchronizer.tryCommit())) reportSaveFailure();
     }
 
     async function runCommandTask(pendingCommand) {
+      // An earlier task commits every command that is pending by then.
       const isPending = () => getState().pendingCommands.includes(pendingCommand);
-      if (isPending() && (await readSnapshot()))
-        await tryOperation('commit', commitPendingCommands);
+      if (isPending() && (await readSnapshot())) await synchronizer.tryCommit();
 
       if (isPending() && pendingCommand.isFromWidget) {
         // A widget cannot show a pending command, so its user taps again; a retry would count twice.
@@ -96,12 +65,13 @@ export function createAppStore(adapters) {
       } else if (isPending()) {
         reportSaveFailure();
       }
-      const errorCode = errorCodeByCommittedCommand.get(pendingCommand);
-      return { isCommitted: errorCode === null, errorCode: errorCode ?? null };
+      return pendingCommand.result;
     }
 
+    /** A failed commit sets `hasFailed`, and a successful one replaces `result`. */
     function createPendingCommand(command, { isFromWidget }) {
-      return { command, issuedAt: clock.getNow(), isFromWidget };
+      const result = { isCommitted: false, errorCode: null };
+      return { command, issuedAt: clock.getNow(), isFromWidget, hasFailed: false, result };
     }
 
     function enqueueCommand(pendingCommand) {
@@ -151,7 +121,7 @@ export function createAppStore(adapters) {
         return enqueueCommand(createPendingCommand(command, { isFromWidget: true }));
       },
 
-      reloadWidgets: () => enqueueTask(reloadWidgets),
+      reloadWidgets: () => enqueueTask(synchronizer.reloadWidgets),
 
       dismissNotice: () => setState({ notices: getState().notices.slice(1) }),
     };

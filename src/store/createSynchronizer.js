@@ -1,27 +1,50 @@
 import { loadState } from './loadState';
+import { saveRecords } from './recordStorage';
 import { replayCommands } from './replayCommands';
 import { serializeSnapshot } from '../core/snapshot';
 
 const MAX_COMMIT_ATTEMPTS = 100;
 
+// A commit takes milliseconds, so an older pending command means that the app was suspended.
+const MAX_REPLAY_AGE_MS = 60 * 1000;
+
 /**
- * Keeps the store and the shared snapshot in step. The caller runs `readSnapshot` and
- * `commitPendingCommands` on one queue, so they never overlap.
+ * Does the I/O of the store. The caller runs the returned functions on one queue, so they never
+ * overlap. None of them rejects; a failure is logged.
  */
 export function createSynchronizer({ adapters, errorLog, getState, updateState }) {
   const { sharedStore, keyValueStorage, clock } = adapters;
 
   /** The text that `committedState` came from: null for no snapshot, undefined before a read. */
   let committedText;
+  let hasWidgetReloadFailed = false;
 
-  /** The pending commands whose commit on top of `committedText` failed. */
-  let failedCommands = [];
-
-  function excludePendingCommands(excludedCommands) {
-    return getState().pendingCommands.filter((pending) => !excludedCommands.includes(pending));
+  async function tryOperation(operationName, operation) {
+    try {
+      await operation();
+      return true;
+    } catch (error) {
+      await errorLog.logFailure(operationName, error);
+      return false;
+    }
   }
 
-  /** Takes over what other writers committed. Rejects when the snapshot cannot be read. */
+  /** One update, so that a screen never shows a command both as committed and as pending. */
+  function adoptSnapshot(text, state, settledCommands, newNotices) {
+    const { pendingCommands, notices } = getState();
+    updateState({
+      committedState: state,
+      pendingCommands: pendingCommands.filter((pending) => !settledCommands.includes(pending)),
+      notices: [...notices, ...newNotices],
+    });
+    committedText = text;
+  }
+
+  /** Replayed after the write of another process, such a command could erase a later tap. */
+  function isOutOfOrder({ isFromWidget, hasFailed, issuedAt }) {
+    return !isFromWidget && (hasFailed || clock.getNow() - issuedAt > MAX_REPLAY_AGE_MS);
+  }
+
   async function readSnapshot() {
     const text = await sharedStore.readSnapshot();
     if (text === committedText) return;
@@ -29,35 +52,34 @@ export function createSynchronizer({ adapters, errorLog, getState, updateState }
     const { state, invalidRecords, noticeCode } = await loadState(text, keyValueStorage);
     if (invalidRecords.length > 0) await errorLog.logInvalidRecords(invalidRecords);
 
-    // Failed commands are older than the write just read, so a replay would be out of order.
-    const noticeCodes = [noticeCode, failedCommands.length > 0 && 'commandsDiscarded'];
-    updateState({
-      committedState: state,
-      pendingCommands: excludePendingCommands(failedCommands),
-      notices: [...getState().notices, ...noticeCodes.filter(Boolean).map((code) => ({ code }))],
-    });
-    committedText = text;
-    failedCommands = [];
+    const discardedCommands = getState().pendingCommands.filter(isOutOfOrder);
+    const notices = noticeCode ? [{ code: noticeCode }] : [];
+    if (discardedCommands.length > 0) notices.push({ code: 'commandsDiscarded' });
+    adoptSnapshot(text, state, discardedCommands, notices);
   }
 
-  function finishCommit(text, state, results) {
-    const refusalNotices = [...results]
-      .filter(([{ isFromWidget }, errorCode]) => errorCode && !isFromWidget)
-      .map(([{ command }, errorCode]) => ({ code: 'commandRefused', command, errorCode }));
-    committedText = text;
-    failedCommands = [];
-    updateState({
-      committedState: state,
-      pendingCommands: excludePendingCommands([...results.keys()]),
-      hasSaveFailed: false,
-      notices: [...getState().notices, ...refusalNotices],
+  /** Stores the `result` of each command, and returns the notices for those refused in the app. */
+  function recordResults(pendingCommands, errorCodes) {
+    const notices = [];
+    pendingCommands.forEach((pending, index) => {
+      const errorCode = errorCodes[index];
+      pending.result = { isCommitted: errorCode === null, errorCode };
+      if (errorCode && !pending.isFromWidget) {
+        notices.push({ code: 'commandRefused', command: pending.command, errorCode });
+      }
     });
+    return notices;
   }
 
-  /**
-   * Writes the pending commands and any due return on top of the last read, and reads again after
-   * a conflict. Resolves to `hasWritten` and `results`, the `errorCode` of each pending command.
-   */
+  async function reloadWidgets() {
+    const { committedState } = getState();
+    if (!committedState) return;
+    const hasReloaded = await tryOperation('reloadWidgets', () =>
+      adapters.reloadWidgets(committedState),
+    );
+    hasWidgetReloadFailed = !hasReloaded;
+  }
+
   async function commitPendingCommands() {
     for (let attempt = 0; attempt < MAX_COMMIT_ATTEMPTS; attempt += 1) {
       const { committedState, pendingCommands } = getState();
@@ -65,22 +87,26 @@ export function createSynchronizer({ adapters, errorLog, getState, updateState }
       const text = serializeSnapshot(state);
       const hasChanges = text !== committedText;
 
-      if (!hasChanges || (await sharedStore.replaceSnapshot(committedText, text))) {
-        const results = new Map(
-          pendingCommands.map((pending, index) => [pending, errorCodes[index]]),
-        );
-        finishCommit(text, state, results);
-        return { hasWritten: hasChanges, results };
+      if (hasChanges && !(await sharedStore.replaceSnapshot(committedText, text))) {
+        await readSnapshot();
+        continue;
       }
-      await readSnapshot();
+      adoptSnapshot(text, state, pendingCommands, recordResults(pendingCommands, errorCodes));
+      if (getState().hasSaveFailed) updateState({ hasSaveFailed: false });
+
+      await tryOperation('saveRecords', () => saveRecords(keyValueStorage, state));
+      // A command that changes nothing can come from a widget that shows an outdated state.
+      if (hasChanges || pendingCommands.length > 0 || hasWidgetReloadFailed) await reloadWidgets();
+      return;
     }
     throw new Error(`replaceSnapshot conflicted ${MAX_COMMIT_ATTEMPTS} times`);
   }
 
-  /** Keeps the app's pending commands for a retry that is valid until another writer commits. */
-  function markPendingCommandsAsFailed() {
-    failedCommands = getState().pendingCommands.filter(({ isFromWidget }) => !isFromWidget);
-  }
-
-  return { readSnapshot, commitPendingCommands, markPendingCommandsAsFailed };
+  return {
+    /** Adopts what other writers committed. Resolves to whether it succeeded. */
+    tryRead: () => tryOperation('readSnapshot', readSnapshot),
+    /** Writes the pending commands and any due return. Resolves to whether it succeeded. */
+    tryCommit: () => tryOperation('commit', commitPendingCommands),
+    reloadWidgets,
+  };
 }
