@@ -41,8 +41,8 @@ export function createSynchronizer({ adapters, errorLog, getState, updateState }
   }
 
   /** Replayed after the write of another process, such a command could erase a later tap. */
-  function isOutOfOrder({ isFromWidget, hasFailed, issuedAt }) {
-    return !isFromWidget && (hasFailed || clock.getNow() - issuedAt > MAX_REPLAY_AGE_MS);
+  function isOutOfOrder({ hasFailed, issuedAt }) {
+    return hasFailed || clock.getNow() - issuedAt > MAX_REPLAY_AGE_MS;
   }
 
   async function readSnapshot() {
@@ -54,7 +54,9 @@ export function createSynchronizer({ adapters, errorLog, getState, updateState }
 
     const discardedCommands = getState().pendingCommands.filter(isOutOfOrder);
     const notices = noticeCode ? [{ code: noticeCode }] : [];
-    if (discardedCommands.length > 0) notices.push({ code: 'commandsDiscarded' });
+    if (discardedCommands.some(({ isFromWidget }) => !isFromWidget)) {
+      notices.push({ code: 'commandsDiscarded' });
+    }
     adoptSnapshot(text, state, discardedCommands, notices);
   }
 

@@ -1,7 +1,7 @@
 import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
-import { buildAddCommand, buildChecklistState } from '../support/builders';
-import { readSnapshotState } from '../support/storage';
+import { buildAddCommand, buildChecklistState, buildDate } from '../support/builders';
+import { commitFromExtension, readSnapshotState } from '../support/storage';
 import { CHECK_DOOR, INCREMENT_WATER, STORED_STATE } from '../support/storeFixtures';
 
 function createUnloadedStore(state = STORED_STATE) {
@@ -57,6 +57,15 @@ test('ignores the second tap of a double tap that completes the cycle', async ()
   await Promise.all([runWidgetCommand(CHECK_DOOR), runWidgetCommand(CHECK_DOOR)]);
 
   expect(readSnapshotState(adapters).history).toHaveLength(1);
+});
+
+test('does not commit a command that was suspended until after another write', async () => {
+  const { adapters, runWidgetCommand } = createUnloadedStore();
+  const resultPromise = runWidgetCommand(INCREMENT_WATER);
+  adapters.clock.now = buildDate('10:00');
+  commitFromExtension(adapters, CHECK_DOOR);
+
+  expect(await resultPromise).toEqual({ isCommitted: false, errorCode: null });
 });
 
 test('throws for a command that only the app may send', () => {
