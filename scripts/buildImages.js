@@ -11,18 +11,19 @@ const MINT = '#5ff0c2';
 // Android masks an adaptive icon to a circle as small as 66 of its 108 units.
 const ADAPTIVE_ICON_SCALE = 0.64;
 
-/** An arched door on its step, with a check mark cut out of it, on a 1024 × 1024 canvas. */
-function drawMark({ doorColor = WHITE, stepColor = MINT, scale = 1 } = {}) {
+/** An open door in its frame, with a check mark cut out of it, on a 1024 × 1024 canvas. */
+function drawMark({ doorColor = WHITE, frameColor = MINT, scale = 1 } = {}) {
   return `
-    <mask id="checkMark">
+    <mask id="checkMark" maskUnits="userSpaceOnUse">
       <rect width="1024" height="1024" fill="white"/>
-      <path d="M418 486l68 70 124-142" fill="none" stroke="black" stroke-width="62"
+      <path d="M372 500l58 62 110-134" fill="none" stroke="black" stroke-width="54"
         stroke-linecap="round" stroke-linejoin="round"/>
     </mask>
-    <g transform="translate(512 512) scale(${scale}) translate(-512 -512)">
-      <path d="M316 392a196 196 0 0 1 392 0v304a28 28 0 0 1-28 28H344a28 28 0 0 1-28-28z"
-        fill="${doorColor}" mask="url(#checkMark)"/>
-      <rect x="236" y="756" width="552" height="72" rx="36" fill="${stepColor}"/>
+    <g transform="translate(512 512) scale(${scale}) translate(-512 -512)"
+      stroke-linecap="round" stroke-linejoin="round">
+      <path d="M684 272h44v480h84M212 752h28" fill="none" stroke="${frameColor}" stroke-width="48"/>
+      <path d="M316 272l288-72v624l-288-72z" fill="${doorColor}" stroke="${doorColor}"
+        stroke-width="48" mask="url(#checkMark)"/>
     </g>`;
 }
 
@@ -36,13 +37,13 @@ function drawBackground(cornerRadius = 0) {
 
 const IMAGES = {
   'icon.png': { content: drawBackground() + drawMark() },
-  'icon-dark.png': { content: drawMark({ doorColor: '#8cc2f7', stepColor: '#43cea2' }) },
+  'icon-dark.png': { content: drawMark({ doorColor: '#8cc2f7', frameColor: '#43cea2' }) },
   'icon-tinted.png': {
-    content: `<rect width="1024" height="1024"/>${drawMark({ stepColor: '#a6a6a6' })}`,
+    content: `<rect width="1024" height="1024"/>${drawMark({ frameColor: '#a6a6a6' })}`,
   },
   'icon-background.png': { content: drawBackground(), size: 432 },
   'icon-foreground.png': { content: drawMark({ scale: ADAPTIVE_ICON_SCALE }) },
-  'icon-monochrome.png': { content: drawMark({ stepColor: WHITE, scale: ADAPTIVE_ICON_SCALE }) },
+  'icon-monochrome.png': { content: drawMark({ frameColor: WHITE, scale: ADAPTIVE_ICON_SCALE }) },
   'splash.png': { content: drawMark() },
   'logo.png': { content: drawBackground(230) + drawMark(), size: 256 },
 };

@@ -14,7 +14,8 @@ function getLaunchOptions() {
   const executablePath = process.env.CHROMIUM_PATH ?? findChromiumOnPath();
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
-  return { executablePath };
+  // Phones draw text without hinting.
+  return { executablePath, args: ['--font-render-hinting=none'] };
 }
 
 module.exports = { getLaunchOptions };

@@ -18,7 +18,9 @@ export default function Banner({ variant, iconName, actionLabel, onAction, child
     <View style={[styles.banner, { backgroundColor: palette[fill] }]}>
       <View style={styles.message}>
         <Icon name={iconName} color={icon} />
-        <View style={styles.texts}>{children}</View>
+        <View accessible style={styles.texts}>
+          {children}
+        </View>
       </View>
       <Button variant={variant} isCompact label={actionLabel} onPress={onAction} />
     </View>

@@ -5,8 +5,7 @@ export const STORAGE_MESSAGES = {
     loadErrorTitle: "Couldn't load data",
     loadErrorDescription: 'Nothing was changed.\nTry again in a moment.',
     saveErrorTitle: "Couldn't save",
-    saveErrorDescription:
-      'Your latest changes are only on this screen. Check that the phone has free space.',
+    saveErrorDescription: 'Your latest changes are only on this screen.',
     refusedTitle: (name) => `Couldn't add ${name}`,
     notices: {
       recordsRestored: {
@@ -32,7 +31,7 @@ export const STORAGE_MESSAGES = {
     loadErrorTitle: '데이터를 불러오지 못했어요',
     loadErrorDescription: '바뀐 내용은 없어요.\n잠시 뒤에 다시 시도해 주세요.',
     saveErrorTitle: '저장하지 못했어요',
-    saveErrorDescription: '방금 바꾼 내용은 화면에만 있어요. 저장 공간을 확인해 주세요.',
+    saveErrorDescription: '방금 바꾼 내용은 화면에만 있어요.',
     refusedTitle: (name) => `추가하지 못했어요: ${name}`,
     notices: {
       recordsRestored: {

@@ -5,14 +5,12 @@ import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import CounterCard from '../components/counters/CounterCard';
-import CounterNameDialog from '../components/counters/CounterNameDialog';
+import CounterDialog from '../components/counters/CounterDialog';
 import ParkingCard from '../components/counters/ParkingCard';
-import RenameCounterDialog from '../components/counters/RenameCounterDialog';
 import ConfirmDialog from '../components/dialogs/ConfirmDialog';
 import Screen from '../components/layout/Screen';
 import ScreenHeader from '../components/layout/ScreenHeader';
 import SectionTitle from '../components/SectionTitle';
-import { useAdapters } from '../hooks/useAdapters';
 import { useRecords, useSubmitCommand } from '../hooks/useAppStore';
 import { useContentPadding } from '../hooks/useContentPadding';
 import { useMessages } from '../hooks/useMessages';
@@ -22,7 +20,6 @@ import { STATUS_MESSAGES } from '../locales/statusMessages';
 import { formatCount } from '../utils/formatCount';
 
 export default function CountersScreen({ navigation }) {
-  const { createId } = useAdapters();
   const messages = useMessages(COUNTER_MESSAGES);
   const { parking } = useMessages(STATUS_MESSAGES);
   const { screenTitles } = useMessages(COMMON_MESSAGES);
@@ -62,20 +59,13 @@ export default function CountersScreen({ navigation }) {
             variant="tonal"
             iconName="plus"
             label={messages.addCounter}
-            onPress={() => setDialog({ type: 'add', counterId: createId() })}
+            onPress={() => setDialog({ type: 'edit' })}
           />
         }
         contentContainerStyle={contentPadding}
       />
-      {dialog?.type === 'add' && (
-        <CounterNameDialog
-          title={messages.addCounter}
-          command={{ type: 'addCounter', counterId: dialog.counterId }}
-          onDismiss={dismissDialog}
-        />
-      )}
-      {dialog?.type === 'rename' && (
-        <RenameCounterDialog counter={dialog.counter} onDismiss={dismissDialog} />
+      {dialog?.type === 'edit' && (
+        <CounterDialog counter={dialog.counter} onDismiss={dismissDialog} />
       )}
       {dialog?.type === 'reset' && (
         <ConfirmDialog

@@ -15,7 +15,7 @@ const SHARED_COLORS = {
   headerAccent: '#5ff0c2',
   switchThumb: '#ffffff',
   wallpaperTop: '#0f2d55',
-  wallpaperBottom: '#17797c',
+  wallpaperBottom: '#126a70',
   phoneFrame: '#08182b',
   lockWidgetFill: '#ffffff24',
   floatingShadow: '#0b122040',

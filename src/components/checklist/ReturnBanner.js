@@ -23,14 +23,12 @@ export default function ReturnBanner({ acceptPress }) {
       actionLabel={messages.checkAgain}
       onAction={handleCheckAgain}
     >
-      <AppText variant="label">
-        {returnAt ? messages.returnSubject : messages.leavingAgain}
-        {returnAt && (
-          <AppText variant="labelBold">
-            {messages.returnTime(formatTimePhrase(returnAt, renderOptions))}
-          </AppText>
-        )}
-      </AppText>
+      <AppText variant="label">{returnAt ? messages.returnSubject : messages.leavingAgain}</AppText>
+      {returnAt && (
+        <AppText variant="labelBold">
+          {messages.returnTime(formatTimePhrase(returnAt, renderOptions))}
+        </AppText>
+      )}
     </Banner>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAppStore, useSubmitCommand } from '../../hooks/useAppStore';
@@ -15,6 +15,7 @@ import AppText from '../AppText';
 
 const DISMISS_TIMEOUT_MS = 8000;
 const ENTRY_OFFSET = 24;
+const TEXT_PROPS = { color: 'onSnackbar', maxFontSizeMultiplier: FIXED_BAR_MAX_FONT_SCALE };
 
 export default function UndoSnackbar({ undoOffer, acceptPress }) {
   const palette = usePalette();
@@ -40,24 +41,22 @@ export default function UndoSnackbar({ undoOffer, acceptPress }) {
     <Animated.View
       style={[styles.snackbar, { backgroundColor: palette.snackbar, transform: [{ translateY }] }]}
     >
-      <AppText
-        variant="label"
-        color="onSnackbar"
-        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
-        style={styles.text}
-      >
-        {undoOffer.hasCompletedCycle ? `${resultText} · ${allChecked}` : resultText}
-      </AppText>
+      <View style={styles.texts}>
+        {undoOffer.hasCompletedCycle && (
+          <AppText variant="labelBold" {...TEXT_PROPS}>
+            {allChecked}
+          </AppText>
+        )}
+        <AppText variant="label" {...TEXT_PROPS}>
+          {resultText}
+        </AppText>
+      </View>
       <AppPressable
         aria-label={joinLabels(messages.undo, resultText)}
         onPress={handleUndo}
         style={styles.undoButton}
       >
-        <AppText
-          variant="labelBold"
-          color="snackbarAction"
-          maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
-        >
+        <AppText variant="labelBold" {...TEXT_PROPS} color="snackbarAction">
           {messages.undo}
         </AppText>
       </AppPressable>
@@ -74,6 +73,6 @@ const styles = StyleSheet.create({
     marginBottom: 4,
     borderRadius: RADII.card,
   },
-  text: { flex: 1, paddingLeft: 16, paddingVertical: 8 },
+  texts: { flex: 1, paddingLeft: 16, paddingVertical: 8 },
   undoButton: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 16 },
 });

@@ -16,7 +16,7 @@ import Button from '../Button';
 import Card from '../Card';
 import Icon from '../Icon';
 
-/** `onOpenDialog` takes `{ type, counter }`, where `type` is 'rename' or 'reset'. */
+/** `onOpenDialog` takes `{ type, counter }`, where `type` is 'edit' or 'reset'. */
 function CounterCard({ counter, onOpenDialog }) {
   const { haptics } = useAdapters();
   const messages = useMessages(COUNTER_MESSAGES);
@@ -34,7 +34,7 @@ function CounterCard({ counter, onOpenDialog }) {
       <View style={styles.row}>
         <AppPressable
           aria-label={joinLabels(messages.renameLabel(name), updatedText)}
-          onPress={() => onOpenDialog({ type: 'rename', counter })}
+          onPress={() => onOpenDialog({ type: 'edit', counter })}
           style={styles.nameButton}
         >
           <View style={styles.nameRow}>

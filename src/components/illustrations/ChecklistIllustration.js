@@ -4,11 +4,13 @@ import { checkItem } from '../../core/checks';
 import { describeCheckTime } from '../../core/describeCheckTime';
 import { createGalleryState } from '../../core/widgets/galleryState';
 import { useRenderOptions } from '../../hooks/useAppStore';
+import { usePalette } from '../../hooks/usePalette';
 import ItemCard from '../checklist/ItemCard';
 
 const CARD_ROTATIONS = ['-3deg', '2deg', '-1.5deg'];
 
 export default function ChecklistIllustration() {
+  const palette = usePalette();
   const renderOptions = useRenderOptions();
   const galleryState = createGalleryState(renderOptions);
   const { items } = checkItem(
@@ -23,7 +25,7 @@ export default function ChecklistIllustration() {
           key={rotate}
           item={{ ...items[index], repeat: false }}
           caption={describeCheckTime(items[index], renderOptions)}
-          style={{ transform: [{ rotate }] }}
+          style={[styles.card, { borderColor: palette.card, transform: [{ rotate }] }]}
         />
       ))}
     </View>
@@ -31,5 +33,6 @@ export default function ChecklistIllustration() {
 }
 
 const styles = StyleSheet.create({
+  card: { borderWidth: 2 },
   cards: { alignSelf: 'stretch', gap: 20 },
 });

@@ -8,8 +8,8 @@ export default function IconRowLayout({ model: { items, buttons } }) {
       {items.map((item) => (
         <WidgetSlot key={item.command.itemId} element={item} iconSize={27} />
       ))}
-      <WidgetSlot element={buttons.page} />
-      <WidgetSlot element={buttons.add} />
+      <WidgetSlot element={buttons.page} isNarrow />
+      <WidgetSlot element={buttons.add} isNarrow />
     </View>
   );
 }

@@ -36,7 +36,7 @@ export default function MessageLayout({ model: { size, body, buttons } }) {
         <WidgetTarget element={body} isCentered style={styles.lockBody}>
           {texts}
         </WidgetTarget>
-        <WidgetSlot element={buttons.add} />
+        <WidgetSlot element={buttons.add} isNarrow />
       </View>
     );
   }
@@ -53,7 +53,7 @@ export default function MessageLayout({ model: { size, body, buttons } }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  lockBody: { flex: 4, padding: 4 },
+  lockBody: { flex: 1, padding: 4 },
   homeBody: { flex: 1, gap: 12 },
   texts: { flexShrink: 1, gap: 2 },
 });

@@ -57,7 +57,7 @@ export default function StepperLayout({ model: { body, buttons } }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
-  lockDetails: { width: 76 },
+  lockDetails: { width: 84 },
   homeDetails: { flex: 1, justifyContent: 'center' },
   buttons: { width: 50, gap: 6 },
   button: { flex: 1, borderRadius: RADII.card },

@@ -7,16 +7,22 @@ import { FONT_FAMILIES } from '../../theme/typography';
 const LETTER_SCALE = 0.8;
 
 /**
- * Draws `icon` at the glyph `size`. With `tileSize` it sits on its own fill; without, it has the
- * widget's text color. Draws nothing for an absent icon.
+ * Draws `icon` at the glyph `size`. With `tileSize` it sits on its own fill. Unless `isTinted`, it
+ * has the widget's text color. Draws nothing for an absent icon.
  */
-export default function WidgetIcon({ icon, size, tileSize, isRound }) {
+export default function WidgetIcon({
+  icon,
+  size,
+  tileSize,
+  isRound,
+  isTinted = Boolean(tileSize),
+}) {
   const { colors } = useWidgetPreview();
   const colorScheme = useAppColorScheme();
   if (!icon) return null;
 
   const glyphStyle = {
-    color: tileSize ? icon.color[colorScheme] : colors.text,
+    color: isTinted ? icon.color[colorScheme] : colors.text,
     fontFamily: icon.isSymbol ? FONT_FAMILIES.icons : FONT_FAMILIES.bold,
     fontSize: icon.isSymbol ? size : size * LETTER_SCALE,
     lineHeight: size,

@@ -5,10 +5,10 @@ import WidgetTarget from './WidgetTarget';
 import WidgetText from './WidgetText';
 
 /** One full-height column of a rectangular lock-screen widget. */
-export default function WidgetSlot({ element, iconSize = 22 }) {
+export default function WidgetSlot({ element, iconSize = 22, isNarrow }) {
   if (!element) return null;
   return (
-    <WidgetTarget element={element} isCentered style={styles.slot}>
+    <WidgetTarget element={element} isCentered style={isNarrow ? styles.narrowSlot : styles.slot}>
       <WidgetIcon icon={element.icon} size={iconSize} />
       <WidgetText size={9}>{element.caption}</WidgetText>
     </WidgetTarget>
@@ -16,5 +16,6 @@ export default function WidgetSlot({ element, iconSize = 22 }) {
 }
 
 const styles = StyleSheet.create({
+  narrowSlot: { width: 33 },
   slot: { flex: 1, gap: 2 },
 });
