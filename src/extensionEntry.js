@@ -1,5 +1,5 @@
 /**
- * Entry of the bundle that the iOS widgets and intents run in JavaScriptCore.
+ * The functions that the iOS widgets and intents run in JavaScriptCore.
  *
  * Each export takes one request as JSON text and returns JSON text. Dates are milliseconds since
  * the epoch. A request is `{ device, snapshotText?, parameters }`, and `device` is
@@ -9,7 +9,11 @@ import { sortItems } from './core/checklist';
 import { applyWidgetCommand } from './core/commands';
 import * as voice from './core/voice';
 import { createGalleryState, GALLERY_SELECTION } from './core/widgets/galleryState';
-import * as widgetModel from './core/widgets/widgetModel';
+import {
+  buildOpenAppModel,
+  buildWidgetModel,
+  buildWidgetTimeline,
+} from './core/widgets/widgetModel';
 import { encodeEntries, encodeModel } from './extension/nativeTimeline';
 import {
   CHECKLIST_SCOPE,
@@ -20,72 +24,71 @@ import {
 } from './extension/recordScopes';
 import { resolveLanguage } from './locales/resolveLanguage';
 
-function createJsonFunction(handleRequest) {
-  return (requestJson) => {
-    const { device, snapshotText, parameters } = JSON.parse(requestJson);
-    const renderOptions = {
-      now: new Date(device.now),
-      language: resolveLanguage(device.languageTag),
-      uses24HourClock: device.uses24HourClock,
-    };
-    return JSON.stringify(handleRequest(parameters, renderOptions, snapshotText));
+function parseRequest(requestJson) {
+  const { device, snapshotText, parameters } = JSON.parse(requestJson);
+  const renderOptions = {
+    now: new Date(device.now),
+    language: resolveLanguage(device.languageTag),
+    uses24HourClock: device.uses24HourClock,
   };
+  return { snapshotText, parameters, renderOptions };
 }
 
 /** `nextSnapshotText` is null when there is nothing to write. */
-function applyToSnapshot(snapshotText, command, now) {
+function applyToSnapshot(snapshotText, command, { now }) {
   const { state, serializeState } = requireScope(snapshotText, getCommandScope(command));
   const { state: nextState, errorCode } = applyWidgetCommand(state, command, now);
   return { nextSnapshotText: nextState === state ? null : serializeState(nextState), errorCode };
 }
 
-/** Returns `{ nextSnapshotText, result: { errorCode } }`. */
-export const runCommand = createJsonFunction(({ commandJson }, { now }, snapshotText) => {
-  const command = JSON.parse(commandJson);
-  const { nextSnapshotText, errorCode } = applyToSnapshot(snapshotText, command, now);
-  return { nextSnapshotText, result: { errorCode } };
-});
+/** Takes `{ commandJson }`. Returns `{ nextSnapshotText, result: { errorCode } }`. */
+export function runCommand(requestJson) {
+  const { snapshotText, parameters, renderOptions } = parseRequest(requestJson);
+  const command = JSON.parse(parameters.commandJson);
+  const { nextSnapshotText, errorCode } = applyToSnapshot(snapshotText, command, renderOptions);
+  return JSON.stringify({ nextSnapshotText, result: { errorCode } });
+}
 
-/** Returns `{ nextSnapshotText, result: { reply, isNameEmpty } }`. */
-export const addSpokenItem = createJsonFunction(
-  ({ itemId, name }, { now, language }, snapshotText) => {
-    const command = voice.createQuickAddCommand(itemId, name);
-    const { nextSnapshotText, errorCode } = applyToSnapshot(snapshotText, command, now);
-    const reply = voice.describeAddResult(errorCode, command, language);
-    return { nextSnapshotText, result: { reply, isNameEmpty: errorCode === 'nameEmpty' } };
-  },
-);
+/** Takes `{ itemId, name }`. Returns `{ nextSnapshotText, result: { reply, isNameEmpty } }`. */
+export function addSpokenItem(requestJson) {
+  const { snapshotText, parameters, renderOptions } = parseRequest(requestJson);
+  const command = voice.createQuickAddCommand(parameters.itemId, parameters.name);
+  const { nextSnapshotText, errorCode } = applyToSnapshot(snapshotText, command, renderOptions);
+  const reply = voice.describeAddResult(errorCode, command, renderOptions.language);
+  const isNameEmpty = errorCode === 'nameEmpty';
+  return JSON.stringify({ nextSnapshotText, result: { reply, isNameEmpty } });
+}
 
-/** Returns the spoken answer to "Did I check …?". */
-export const describeItemStatus = createJsonFunction(({ itemId }, renderOptions, snapshotText) => {
+/** Takes `{ itemId }`. Returns the spoken answer to "Did I check …?". */
+export function describeItemStatus(requestJson) {
+  const { snapshotText, parameters, renderOptions } = parseRequest(requestJson);
   const { state } = requireScope(snapshotText, CHECKLIST_SCOPE);
-  return voice.describeItemStatus(state, itemId, renderOptions);
-});
+  return JSON.stringify(voice.describeItemStatus(state, parameters.itemId, renderOptions));
+}
 
-/** Returns `[{ id, name }]` in display order for the `recordKind` 'items' or 'counters'. */
-export const listWidgetOptions = createJsonFunction(({ recordKind }, _, snapshotText) => {
-  const parsedScope = parseScope(snapshotText, [recordKind]);
-  if (parsedScope === null) return [];
-  const { items, counters } = parsedScope.state;
-  const records = recordKind === 'items' ? sortItems(items) : counters;
-  return records.map(({ id, name }) => ({ id, name }));
-});
+/** Takes `{ recordKind }`, 'items' or 'counters'. Returns `[{ id, name }]` in display order. */
+export function listWidgetOptions(requestJson) {
+  const { snapshotText, parameters } = parseRequest(requestJson);
+  const state = parseScope(snapshotText, [parameters.recordKind])?.state;
+  if (!state) return '[]';
+  const records = parameters.recordKind === 'items' ? sortItems(state.items) : state.counters;
+  return JSON.stringify(records.map(({ id, name }) => ({ id, name })));
+}
 
-/** Returns `[{ date, model }]`. Only the app creates a snapshot, so without one it is asked for. */
-export const buildTimeline = createJsonFunction((widgetConfig, renderOptions, snapshotText) => {
-  const parsedScope = parseScope(snapshotText, getWidgetScope(widgetConfig));
-  if (parsedScope === null) {
-    const model = widgetModel.buildOpenAppModel(widgetConfig, renderOptions.language);
-    return encodeEntries([{ date: renderOptions.now, model }]);
-  }
-  return encodeEntries(
-    widgetModel.buildWidgetTimeline(parsedScope.state, widgetConfig, renderOptions),
-  );
-});
+/** Takes a `widgetConfig`. Returns `[{ date, model }]`: "Open Doorstep" without a snapshot. */
+export function buildTimeline(requestJson) {
+  const { snapshotText, parameters: widgetConfig, renderOptions } = parseRequest(requestJson);
+  const state = parseScope(snapshotText, getWidgetScope(widgetConfig))?.state;
+  const entries = state
+    ? buildWidgetTimeline(state, widgetConfig, renderOptions)
+    : [{ date: renderOptions.now, model: buildOpenAppModel(widgetConfig, renderOptions.language) }];
+  return JSON.stringify(encodeEntries(entries));
+}
 
-/** Returns the model that the widget gallery shows. */
-export const buildGalleryModel = createJsonFunction((widgetConfig, renderOptions) => {
+/** Takes a `widgetConfig`. Returns the model that the widget gallery shows. */
+export function buildGalleryModel(requestJson) {
+  const { parameters: widgetConfig, renderOptions } = parseRequest(requestJson);
   const state = createGalleryState(renderOptions);
-  const galleryConfig = { ...widgetConfig, ...GALLERY_SELECTION };
-  return encodeModel(widgetModel.buildWidgetModel(state, galleryConfig, renderOptions));
-});
+  const model = buildWidgetModel(state, { ...widgetConfig, ...GALLERY_SELECTION }, renderOptions);
+  return JSON.stringify(encodeModel(model));
+}

@@ -16,8 +16,8 @@ function writeWidgetFile(projectRoot, relativePath, contents) {
 function withGeneratedFiles(config, writeFiles) {
   return withDangerousMod(config, [
     'ios',
-    (modConfig) => {
-      writeFiles(modConfig.modRequest.projectRoot);
+    async (modConfig) => {
+      await writeFiles(modConfig.modRequest.projectRoot);
       return modConfig;
     },
   ]);

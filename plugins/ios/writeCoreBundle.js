@@ -1,5 +1,4 @@
-const esbuild = require('esbuild');
-
+const { bundleCoreFunctions } = require('./bundleCoreFunctions');
 const { writeWidgetFile } = require('./generatedFiles');
 
 /** Returns a raw string literal whose delimiter is longer than any run of # in `text`. */
@@ -9,24 +8,14 @@ function formatSwiftRawString(text) {
   return `${delimiter}"""\n${text}\n"""${delimiter}`;
 }
 
-/** Bundles src/extensionEntry.js into the Swift constant that `CoreRuntime` evaluates. */
-function writeCoreBundle(projectRoot) {
-  const { outputFiles } = esbuild.buildSync({
-    absWorkingDir: projectRoot,
-    entryPoints: ['src/extensionEntry.js'],
-    bundle: true,
-    format: 'iife',
-    globalName: 'DoorstepCore',
-    target: 'ios17',
-    // Every request parses the bundle again.
-    minify: true,
-    write: false,
-  });
-  writeWidgetFile(
-    projectRoot,
-    '_shared/CoreBundle.generated.swift',
-    `let coreBundleSource = ${formatSwiftRawString(outputFiles[0].text)}\n`,
+/** Writes one Swift `CoreFunction` constant for each export of src/extensionEntry.js. */
+async function writeCoreBundle(projectRoot) {
+  const declarations = (await bundleCoreFunctions(projectRoot)).map(
+    ({ name, script }) =>
+      `  static let ${name} = CoreFunction(script: ${formatSwiftRawString(script)})\n`,
   );
+  const swiftSource = `extension CoreFunction {\n${declarations.join('')}}\n`;
+  writeWidgetFile(projectRoot, '_shared/CoreBundle.generated.swift', swiftSource);
 }
 
 if (require.main === module) writeCoreBundle(process.cwd());

@@ -17,10 +17,15 @@ function writeFixtures() {
   fs.writeFileSync(path.join(PROJECT_ROOT, '.build/fixtures.json'), JSON.stringify(FIXTURES));
 }
 
-if (!hasSwiftToolchain()) {
-  console.error(`Cannot run the Swift tests: ${MISSING_TOOLCHAIN_MESSAGE}`);
-  process.exit(1);
+async function runTests() {
+  await writeCoreBundle(PROJECT_ROOT);
+  writeFixtures();
+  process.exitCode = runSwift(['test', ...process.argv.slice(2)]).status ?? 1;
 }
-writeCoreBundle(PROJECT_ROOT);
-writeFixtures();
-process.exit(runSwift(['test', ...process.argv.slice(2)]).status ?? 1);
+
+if (hasSwiftToolchain()) {
+  runTests();
+} else {
+  console.error(`Cannot run the Swift tests: ${MISSING_TOOLCHAIN_MESSAGE}`);
+  process.exitCode = 1;
+}
