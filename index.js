@@ -1,12 +1,11 @@
-import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import App from './src/App';
 import { createAdapters } from './src/platform/createAdapters';
+import { registerEntryPoints } from './src/platform/registerEntryPoints';
 import { createAppStore } from './src/store/createAppStore';
 
 const adapters = createAdapters();
 const store = createAppStore(adapters);
 
 preventAutoHideAsync();
-registerRootComponent(() => <App store={store} adapters={adapters} />);
+registerEntryPoints(store, adapters);

@@ -46,6 +46,7 @@ export function createPreviewDevice() {
     sharedStore,
     keyValueStorage: AsyncStorage,
     reloadWidgets: doNothing,
+    selectionStorage: { saveSelection: doNothing },
     clock: { getNow: () => new Date(Date.now() + getClockOffsetMs()) },
     createId: () => crypto.randomUUID(),
     getDeviceLocale: () => ({ languageTag: navigator.language, uses24HourClock: !hour12 }),

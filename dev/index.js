@@ -8,8 +8,10 @@ import App from '../src/App';
 import boldFont from '../src/assets/fonts/Pretendard-Bold.otf';
 import mediumFont from '../src/assets/fonts/Pretendard-Medium.otf';
 import AppProviders from '../src/components/AppProviders';
+import QuickAddRoot from '../src/QuickAddRoot';
 import { createAppStore } from '../src/store/createAppStore';
 import { FONT_FAMILIES } from '../src/theme/typography';
+import WidgetChooserRoot from '../src/WidgetChooserRoot';
 
 const DEVICE_PANEL_MIN_WINDOW_WIDTH = 800;
 
@@ -20,12 +22,27 @@ const store = createAppStore(device.adapters);
 loadAsync({ [FONT_FAMILIES.medium]: mediumFont, [FONT_FAMILIES.bold]: boldFont });
 document.body.style.wordBreak = 'keep-all';
 
+/** `?root=quickAdd`, `chooseItem` or `chooseCounter` selects one of Android's other activities. */
+function PhoneRoot() {
+  const rootName = new URLSearchParams(window.location.search).get('root');
+  const openApp = () => device.openUrl('app://?platform=android');
+  const rootProps = { store, adapters: device.adapters };
+  const chooserProps = { ...rootProps, widgetId: 1, onSaved: openApp, onCancel: openApp };
+
+  if (rootName === 'quickAdd') return <QuickAddRoot {...rootProps} onClose={openApp} />;
+  if (rootName === 'chooseItem')
+    return <WidgetChooserRoot {...chooserProps} widgetKind="singleItem" />;
+  if (rootName === 'chooseCounter')
+    return <WidgetChooserRoot {...chooserProps} widgetKind="counter" />;
+  return <App {...rootProps} />;
+}
+
 function Preview() {
   const hasDevicePanel = useWindowDimensions().width >= DEVICE_PANEL_MIN_WINDOW_WIDTH;
   return (
     <View style={styles.window}>
       <View role="main" style={hasDevicePanel ? styles.phone : styles.fill}>
-        <App store={store} adapters={device.adapters} />
+        <PhoneRoot />
       </View>
       {hasDevicePanel && (
         <AppProviders store={store} adapters={device.adapters}>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import AppProviders from './components/AppProviders';
 import NoticeDialog from './components/dialogs/NoticeDialog';
 import LoadBoundary from './components/LoadBoundary';
+import { CHOOSER_PATH_PATTERN } from './core/chooserLinks';
 import { ADD_ITEM_PATH, LINK_PREFIX } from './core/links';
 import { useAdapters } from './hooks/useAdapters';
 import { useAppStore } from './hooks/useAppStore';
@@ -32,15 +33,28 @@ const LINKING_CONFIG = {
   getStateFromPath: (path, config) => getStateFromPath(path.split('?')[0], config),
 };
 
+// Only Android has the `WidgetChooserScreen` adapter; iOS configures a widget in a system sheet.
+const LINKING_CONFIG_WITH_CHOOSER = {
+  ...LINKING_CONFIG,
+  config: {
+    ...LINKING_CONFIG.config,
+    screens: {
+      ...LINKING_CONFIG.config.screens,
+      WidgetChooser: CHOOSER_PATH_PATTERN,
+    },
+  },
+};
+
 function AppNavigator() {
-  const { getInitialUrl } = useAdapters();
+  const { getInitialUrl, WidgetChooserScreen } = useAdapters();
+  const linkingConfig = WidgetChooserScreen ? LINKING_CONFIG_WITH_CHOOSER : LINKING_CONFIG;
   const palette = usePalette();
   const shouldReduceMotion = useReduceMotion();
   const isOnboarded = useAppStore((store) => store.visibleState.settings.onboarded);
 
   return (
     <NavigationContainer
-      linking={{ ...LINKING_CONFIG, getInitialURL: getInitialUrl }}
+      linking={{ ...linkingConfig, getInitialURL: getInitialUrl }}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: palette.background },
@@ -66,6 +80,9 @@ function AppNavigator() {
         <RootStack.Screen name="About" component={AboutScreen} />
         <RootStack.Screen name="Licenses" component={LicensesScreen} />
         <RootStack.Screen name="ErrorLog" component={ErrorLogScreen} />
+        {WidgetChooserScreen && (
+          <RootStack.Screen name="WidgetChooser" component={WidgetChooserScreen} />
+        )}
       </RootStack.Navigator>
     </NavigationContainer>
   );
