@@ -18,7 +18,10 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/test/(screens|androidWidgets)/'],
     },
-    createReactNativeProject('ios', ['screens']),
+    {
+      ...createReactNativeProject('ios', ['screens']),
+      testPathIgnorePatterns: ['\\.android\\.test\\.js$'],
+    },
     createReactNativeProject('android', ['screens', 'androidWidgets']),
   ],
 };

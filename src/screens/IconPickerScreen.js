@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import AppPressable from '../components/AppPressable';
 import CheckCircle from '../components/CheckCircle';
 import DraftItemIcon from '../components/DraftItemIcon';
-import IconOption, { ICON_OPTION_SIZE } from '../components/itemForm/IconOption';
+import IconOption from '../components/itemForm/IconOption';
 import Screen from '../components/layout/Screen';
 import ScreenHeader from '../components/layout/ScreenHeader';
 import OptionCard from '../components/OptionCard';
@@ -14,6 +13,8 @@ import { ICONS_BY_CATEGORY } from '../core/icons/catalog';
 import { useContentPadding } from '../hooks/useContentPadding';
 import { useMessages } from '../hooks/useMessages';
 import { ITEM_FORM_MESSAGES } from '../locales/itemFormMessages';
+
+const FIVE_COLUMN_MIN_WIDTH = 360;
 
 const GRID_ENTRIES = Object.entries(ICONS_BY_CATEGORY).flatMap(([category, icons]) => [
   { type: 'category', key: category },
@@ -28,8 +29,7 @@ export default function IconPickerScreen({ navigation, route }) {
   const { returnRouteName, name, manualIconKey: selectedIconKey } = route.params;
   const messages = useMessages(ITEM_FORM_MESSAGES);
   const contentPadding = useContentPadding();
-  const gridWidth =
-    useSafeAreaFrame().width - contentPadding.paddingLeft - contentPadding.paddingRight;
+  const columnCount = useWindowDimensions().width < FIVE_COLUMN_MIN_WIDTH ? 4 : 5;
   const isAuto = selectedIconKey === null;
 
   function selectIcon(manualIconKey) {
@@ -69,7 +69,7 @@ export default function IconPickerScreen({ navigation, route }) {
     <Screen header={<ScreenHeader title={messages.chooseIcon} onBack={navigation.goBack} />}>
       <FlashList
         data={GRID_ENTRIES}
-        numColumns={Math.floor(gridWidth / ICON_OPTION_SIZE)}
+        numColumns={columnCount}
         renderItem={renderEntry}
         keyExtractor={({ type, key }) => `${type}:${key}`}
         getItemType={({ type }) => type}

@@ -5,7 +5,7 @@ import { AppState, Linking, Platform } from 'react-native';
 import App from '../../src/App';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeAdapters } from '../fakes/createFakeAdapters';
-import { NOW } from '../support/builders';
+import { buildItems, buildState, NOW } from '../support/builders';
 
 /** Longer than a screen transition and than the double-tap timeout. */
 const SETTLE_TIME_MS = 600;
@@ -52,6 +52,18 @@ export async function renderApp(options) {
   return adapters;
 }
 
+/** `definitions` are the arguments of `buildItems`. */
+export function renderChecklist(definitions, { settings, ...options } = {}) {
+  return renderApp({
+    state: buildState({ items: buildItems(...definitions), settings }),
+    ...options,
+  });
+}
+
+export function getRow(name) {
+  return screen.getByRole('checkbox', { name });
+}
+
 /** Presses `element` at the vertical screen coordinate `pageY`, without advancing the time. */
 export function pressAt(element, pageY) {
   fireEvent.press(element, { nativeEvent: { pageX: 100, pageY, timestamp: Date.now() } });
@@ -71,7 +83,7 @@ export function typeName(name) {
 }
 
 export async function openEditScreen(rowName) {
-  fireEvent(screen.getByRole('checkbox', { name: rowName }), 'longPress');
+  fireEvent(getRow(rowName), 'longPress');
   await advanceTime();
 }
 

@@ -7,8 +7,6 @@ import { ICON_NAME_MESSAGES } from '../../locales/iconNameMessages';
 import AppPressable from '../AppPressable';
 import IconTile from '../IconTile';
 
-export const ICON_OPTION_SIZE = 66;
-
 export default function IconOption({ iconKey, isSelected, onPress }) {
   const palette = usePalette();
   const iconNames = useMessages(ICON_NAME_MESSAGES);
@@ -26,7 +24,7 @@ export default function IconOption({ iconKey, isSelected, onPress }) {
           { borderColor: isSelected ? palette.primary : palette.transparent },
         ]}
       >
-        <IconTile {...ICON_CATALOG.get(iconKey)} size={ICON_OPTION_SIZE - 10} />
+        <IconTile {...ICON_CATALOG.get(iconKey)} size={56} />
       </View>
     </AppPressable>
   );
