@@ -8,6 +8,7 @@ import App from '../src/App';
 import boldFont from '../src/assets/fonts/Pretendard-Bold.otf';
 import mediumFont from '../src/assets/fonts/Pretendard-Medium.otf';
 import AppProviders from '../src/components/AppProviders';
+import { ICON_FONT } from '../src/components/Icon';
 import QuickAddRoot from '../src/QuickAddRoot';
 import { createAppStore } from '../src/store/createAppStore';
 import { FONT_FAMILIES } from '../src/theme/typography';
@@ -18,9 +19,8 @@ const DEVICE_PANEL_MIN_WINDOW_WIDTH = 800;
 const device = createPreviewDevice();
 const store = createAppStore(device.adapters);
 
-// The phone builds embed these fonts, and break Korean lines between words.
-loadAsync({ [FONT_FAMILIES.medium]: mediumFont, [FONT_FAMILIES.bold]: boldFont });
-document.body.style.wordBreak = 'keep-all';
+// The phone builds embed the text fonts. Each loadAsync call makes a browser fetch all fonts again.
+loadAsync({ [FONT_FAMILIES.medium]: mediumFont, [FONT_FAMILIES.bold]: boldFont, ...ICON_FONT });
 
 /** `?root=quickAdd`, `chooseItem` or `chooseCounter` selects one of Android's other activities. */
 function PhoneRoot() {
