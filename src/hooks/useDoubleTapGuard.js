@@ -4,8 +4,8 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DOUBLE_TAP_DISTANCE = 32;
 
 /**
- * Returns `acceptPress(event)`, which is false for the second press of a double tap. The first
- * press moves the rows, so the second would land on an item that the user did not check.
+ * Returns `acceptPress(event)`, which is false for the second press of a double tap. It would
+ * retract the check, or land on whatever the first press moved under the finger.
  */
 export function useDoubleTapGuard() {
   const lastPressRef = useRef(null);

@@ -10,7 +10,7 @@ import { joinLabels } from '../utils/joinLabels';
 
 /**
  * Returns `submitItemCommand(type, itemId)` for 'checkItem', 'uncheckItem' and 'deleteItem'. It
- * offers Undo, plays the haptic and announces the result to a screen reader.
+ * plays the haptic, announces the result and returns that of `submitUndoableCommand`.
  */
 export function useItemCommand() {
   const { haptics } = useAdapters();
@@ -21,7 +21,7 @@ export function useItemCommand() {
   return useCallback(
     (type, itemId) => {
       const result = submitUndoableCommand({ type, itemId });
-      if (!result) return;
+      if (!result) return null;
 
       if (result.hasCompletedCycle) haptics.playSuccess();
       else haptics.playTap();
@@ -29,6 +29,7 @@ export function useItemCommand() {
       AccessibilityInfo.announceForAccessibility(
         joinLabels(messages.results[type](result.itemName), progress),
       );
+      return result;
     },
     [allChecked, haptics, messages, submitUndoableCommand],
   );

@@ -5,7 +5,7 @@ import { useItemCommand } from './useItemCommand';
 import { isChecked } from '../core/checklist';
 
 /** Returns the callback props of every `ChecklistRow`. They are stable, so rows stay memoized. */
-export function useRowHandlers(acceptPress) {
+export function useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder }) {
   const navigation = useNavigation();
   const submitItemCommand = useItemCommand();
   const lastSwipedRowRef = useRef(null);
@@ -13,15 +13,19 @@ export function useRowHandlers(acceptPress) {
   return useMemo(
     () => ({
       onToggle(item, pressEvent) {
-        if (acceptPress(pressEvent))
-          submitItemCommand(isChecked(item) ? 'uncheckItem' : 'checkItem', item.id);
+        if (!acceptPress(pressEvent)) return;
+        freezeOrder();
+        const result = submitItemCommand(isChecked(item) ? 'uncheckItem' : 'checkItem', item.id);
+        if (result?.hasCompletedCycle) unfreezeOrder();
       },
       onEdit(item) {
         navigation.navigate('EditItem', { itemId: item.id });
       },
       /** `pressEvent` is absent for the accessibility action. */
       onDelete(item, pressEvent) {
-        if (!pressEvent || acceptPress(pressEvent)) submitItemCommand('deleteItem', item.id);
+        if (pressEvent && !acceptPress(pressEvent)) return;
+        unfreezeOrder();
+        submitItemCommand('deleteItem', item.id);
       },
       /** Closes the previously swiped row, so that at most one Delete button shows. */
       onSwipeStart(swipeableRef) {
@@ -30,6 +34,6 @@ export function useRowHandlers(acceptPress) {
         lastSwipedRowRef.current = swipeableRef;
       },
     }),
-    [acceptPress, navigation, submitItemCommand],
+    [acceptPress, freezeOrder, navigation, submitItemCommand, unfreezeOrder],
   );
 }

@@ -46,8 +46,48 @@ describe('checking', () => {
   });
 });
 
+describe('row order', () => {
+  test('a checked row stays where it is while taps continue', async () => {
+    await renderChecklist(['Door', 'Gas', 'Light']);
+
+    await pressByRole('checkbox', 'Door');
+    await pressByRole('checkbox', 'Gas');
+
+    expect(screen.queryByRole('heading', { name: 'Done' })).toBeNull();
+  });
+
+  test('checked rows move to Done once the taps pause', async () => {
+    await renderChecklist(['Door', 'Gas']);
+    await pressByRole('checkbox', 'Door');
+
+    await advanceTime(900);
+
+    expect(screen.getByRole('heading', { name: 'Done' })).toBeOnTheScreen();
+  });
+
+  test('a check and the move to Done render no other row again', async () => {
+    await renderChecklist(['Door', 'Gas']);
+    const initialProps = getRow('Gas').props;
+
+    await pressByRole('checkbox', 'Door');
+    await advanceTime(900);
+
+    expect(getRow('Gas').props).toBe(initialProps);
+  });
+});
+
 describe('double taps', () => {
-  test('two taps 150 ms apart on one spot do not check the row that moved there', async () => {
+  test('a double tap on a row does not retract its check', async () => {
+    await renderChecklist(['Door', 'Gas']);
+
+    pressAt(getRow('Door'), 300);
+    await advanceTime(150);
+    pressAt(getRow('Door'), 302);
+
+    expect(getRow('Door')).toBeChecked();
+  });
+
+  test('two taps 150 ms apart on one spot never check two items', async () => {
     await renderChecklist(['Door', 'Gas', 'Light']);
 
     pressAt(getRow('Door'), 300);

@@ -4,17 +4,19 @@ import { Swipeable } from 'react-native-gesture-handler';
 
 import { isChecked } from '../../core/checklist';
 import { describeCheckTime } from '../../core/describeCheckTime';
-import { useRenderOptions } from '../../hooks/useAppStore';
+import { useAppStore, useRenderOptions } from '../../hooks/useAppStore';
 import { useMessages } from '../../hooks/useMessages';
 import { COMMON_MESSAGES } from '../../locales/commonMessages';
 import { joinLabels } from '../../utils/joinLabels';
+import { findById } from '../../utils/records';
 import AppPressable from '../AppPressable';
 import ItemCard from './ItemCard';
 import SwipeDeleteButton from './SwipeDeleteButton';
 
-function ChecklistRow({ item, onToggle, onEdit, onDelete, onSwipeStart }) {
+function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
   const messages = useMessages(COMMON_MESSAGES);
-  const checkTimeText = describeCheckTime(item, useRenderOptions());
+  const renderOptions = useRenderOptions();
+  const item = useAppStore(({ visibleState }) => findById(visibleState.items, itemId));
   const swipeableRef = useRef(null);
 
   // A swipe can also fire a press, which must not check the item.
@@ -38,6 +40,10 @@ function ChecklistRow({ item, onToggle, onEdit, onDelete, onSwipeStart }) {
     );
   }
 
+  // While the order is frozen, the list can still hold an item that a widget has removed.
+  if (!item) return null;
+
+  const checkTimeText = describeCheckTime(item, renderOptions);
   return (
     <Swipeable
       ref={swipeableRef}

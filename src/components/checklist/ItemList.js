@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
-import { useChecklist } from '../../hooks/useChecklist';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { useRowHandlers } from '../../hooks/useRowHandlers';
+import { useRowOrder } from '../../hooks/useRowOrder';
 import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
 import SectionTitle from '../SectionTitle';
 import { BOTTOM_BAR_HEIGHT } from './BottomBar';
@@ -13,37 +13,27 @@ import ChecklistRow from './ChecklistRow';
 // By default FlashList keeps the first visible row in view, and would follow it down to Done.
 const SCROLL_ANCHORING = { disabled: true };
 
-// A list entry is either a section title (a string) or an item.
-const getEntryType = (entry) => (typeof entry === 'string' ? 'title' : 'item');
-const getEntryKey = (entry) => (typeof entry === 'string' ? `title:${entry}` : entry.id);
+/** About two rows beyond the viewport. */
+const DRAW_DISTANCE = 160;
 
-function createSection(title, items) {
-  return items.length > 0 ? [title, ...items] : [];
-}
+const getEntryType = (entry) => (entry.titleKey ? 'section' : 'item');
+const getEntryKey = (entry) => (entry.titleKey ? `section:${entry.titleKey}` : entry);
 
 export default function ItemList({ acceptPress, header, footer }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const contentPadding = useContentPadding(BOTTOM_BAR_HEIGHT);
-  const rowHandlers = useRowHandlers(acceptPress);
-  const { remainingItems, doneItems } = useChecklist();
-
-  const entries = useMemo(
-    () => [
-      ...createSection(messages.toCheck, remainingItems),
-      ...createSection(messages.done, doneItems),
-    ],
-    [doneItems, messages, remainingItems],
-  );
+  const { entries, freezeOrder, unfreezeOrder } = useRowOrder();
+  const rowHandlers = useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder });
 
   // The key remounts a recycled row, which would otherwise keep another item's open Delete button.
   const renderEntry = useCallback(
     ({ item: entry }) =>
-      getEntryType(entry) === 'title' ? (
-        <SectionTitle>{entry}</SectionTitle>
+      entry.titleKey ? (
+        <SectionTitle>{messages[entry.titleKey]}</SectionTitle>
       ) : (
-        <ChecklistRow key={entry.id} item={entry} {...rowHandlers} />
+        <ChecklistRow key={entry} itemId={entry} {...rowHandlers} />
       ),
-    [rowHandlers],
+    [messages, rowHandlers],
   );
 
   return (
@@ -52,6 +42,7 @@ export default function ItemList({ acceptPress, header, footer }) {
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
