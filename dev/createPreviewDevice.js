@@ -13,16 +13,14 @@ function doNothing() {}
 
 /**
  * Returns browser stand-ins for the phone's `adapters`, and the controls of the device panel.
- * `?platform=android` in the address selects Android's wording.
+ * `?platform=android` in the address selects Android's wording, and `?clock=24` the 24-hour clock.
  */
 export function createPreviewDevice() {
   const faults = createStore(() => ({ shouldFailReads: false, shouldFailWrites: false }));
   const changeEvents = new EventTarget();
   const getClockOffsetMs = () => Number(localStorage.getItem(CLOCK_OFFSET_KEY));
   const notifyApp = () => changeEvents.dispatchEvent(new Event('change'));
-  const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
-    hour: 'numeric',
-  }).resolvedOptions();
+  const query = new URLSearchParams(window.location.search);
 
   const sharedStore = {
     async readSnapshot() {
@@ -42,17 +40,21 @@ export function createPreviewDevice() {
   };
 
   const adapters = {
-    platformName: new URLSearchParams(window.location.search).get('platform') ?? 'ios',
+    platformName: query.get('platform') ?? 'ios',
     sharedStore,
     keyValueStorage: AsyncStorage,
     reloadWidgets: doNothing,
     selectionStorage: { saveSelection: doNothing },
     clock: { getNow: () => new Date(Date.now() + getClockOffsetMs()) },
     createId: () => crypto.randomUUID(),
-    getDeviceLocale: () => ({ languageTag: navigator.language, uses24HourClock: !hour12 }),
+    getDeviceLocale: () => ({
+      languageTag: navigator.language,
+      uses24HourClock: query.get('clock') === '24',
+    }),
     haptics: { playTap: doNothing, playSuccess: doNothing },
     hideSplashScreen: doNothing,
     setNativeAppearance: doNothing,
+    restartIfTimeZoneChanged: doNothing,
     Pager: PreviewPager,
   };
 

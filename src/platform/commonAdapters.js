@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Platform } from 'react-native';
 
 import NativePager from './NativePager';
+import { restartIfTimeZoneChanged } from './restartIfTimeZoneChanged';
 
 /** The adapters that are the same on iOS and Android. */
 export const commonAdapters = {
@@ -24,5 +25,6 @@ export const commonAdapters = {
   hideSplashScreen: SplashScreen.hide,
   setNativeAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  restartIfTimeZoneChanged,
   Pager: NativePager,
 };

@@ -14,6 +14,7 @@ import { isChecked } from '../core/checklist';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useMessages } from '../hooks/useMessages';
+import { useTimeZoneRestart } from '../hooks/useTimeZoneRestart';
 import { CHECKLIST_MESSAGES } from '../locales/checklistMessages';
 import { COMMON_MESSAGES } from '../locales/commonMessages';
 
@@ -29,6 +30,7 @@ export default function ChecklistScreen({ navigation }) {
   const hasItems = useAppStore(({ visibleState }) => visibleState.items.length > 0);
   const isAllChecked = useAppStore(({ visibleState }) => visibleState.items.every(isChecked));
   const acceptPress = useDoubleTapGuard();
+  useTimeZoneRestart();
 
   // The other starter items stay offered until the user leaves this screen.
   const [hasAddedStarter, setHasAddedStarter] = useState(false);

@@ -30,6 +30,7 @@ export function createScreenAdapters({ initialUrl = null, ...options } = {}) {
     hideSplashScreen: jest.fn(),
     setNativeAppearance: jest.fn(),
     getInitialUrl: () => initialUrl,
+    restartIfTimeZoneChanged: jest.fn(),
     Pager: FakePager,
   };
 }
@@ -87,8 +88,12 @@ export async function openEditScreen(rowName) {
   await advanceTime();
 }
 
-async function callListeners(addEventListenerMock, event) {
-  await act(async () => addEventListenerMock.mock.calls.forEach(([, listener]) => listener(event)));
+/** Calls the listeners of a mocked `addEventListener` whose subscription has not been removed. */
+async function callListeners({ mock }, event) {
+  const activeCalls = mock.calls.filter(
+    (_, index) => mock.results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(event)));
   await advanceTime();
 }
 
