@@ -27,7 +27,16 @@ module.exports = {
     },
   },
   plugins: [
-    ['expo-font', { fonts: [`${FONTS}/Pretendard-Medium.otf`, `${FONTS}/Pretendard-Bold.otf`] }],
+    [
+      'expo-font',
+      {
+        fonts: [
+          `${FONTS}/Pretendard-Medium.otf`,
+          `${FONTS}/Pretendard-Bold.otf`,
+          `${FONTS}/MaterialDesignIcons.ttf`,
+        ],
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'expo-splash-screen',

@@ -11,20 +11,24 @@ import { useAdapters } from './hooks/useAdapters';
 import { useAppStore } from './hooks/useAppStore';
 import { usePalette } from './hooks/usePalette';
 import { useReduceMotion } from './hooks/useReduceMotion';
-import AboutScreen from './screens/AboutScreen';
-import AddItemScreen from './screens/AddItemScreen';
-import ChecklistScreen from './screens/ChecklistScreen';
-import CountersScreen from './screens/CountersScreen';
-import EditItemScreen from './screens/EditItemScreen';
-import ErrorLogScreen from './screens/ErrorLogScreen';
-import GuideScreen from './screens/GuideScreen';
-import HelpScreen from './screens/HelpScreen';
-import HistoryScreen from './screens/HistoryScreen';
-import IconPickerScreen from './screens/IconPickerScreen';
-import LicensesScreen from './screens/LicensesScreen';
-import SettingsScreen from './screens/SettingsScreen';
 
 const RootStack = createStackNavigator();
+
+// A screen's modules are evaluated when it first opens, not at launch.
+const SCREEN_LOADERS = {
+  Checklist: () => require('./screens/ChecklistScreen').default,
+  Guide: () => require('./screens/GuideScreen').default,
+  AddItem: () => require('./screens/AddItemScreen').default,
+  EditItem: () => require('./screens/EditItemScreen').default,
+  IconPicker: () => require('./screens/IconPickerScreen').default,
+  Counters: () => require('./screens/CountersScreen').default,
+  History: () => require('./screens/HistoryScreen').default,
+  Settings: () => require('./screens/SettingsScreen').default,
+  Help: () => require('./screens/HelpScreen').default,
+  About: () => require('./screens/AboutScreen').default,
+  Licenses: () => require('./screens/LicensesScreen').default,
+  ErrorLog: () => require('./screens/ErrorLogScreen').default,
+};
 
 const LINKING_CONFIG = {
   prefixes: [LINK_PREFIX],
@@ -68,18 +72,9 @@ function AppNavigator() {
           animation: shouldReduceMotion ? 'none' : undefined,
         }}
       >
-        <RootStack.Screen name="Checklist" component={ChecklistScreen} />
-        <RootStack.Screen name="Guide" component={GuideScreen} />
-        <RootStack.Screen name="AddItem" component={AddItemScreen} />
-        <RootStack.Screen name="EditItem" component={EditItemScreen} />
-        <RootStack.Screen name="IconPicker" component={IconPickerScreen} />
-        <RootStack.Screen name="Counters" component={CountersScreen} />
-        <RootStack.Screen name="History" component={HistoryScreen} />
-        <RootStack.Screen name="Settings" component={SettingsScreen} />
-        <RootStack.Screen name="Help" component={HelpScreen} />
-        <RootStack.Screen name="About" component={AboutScreen} />
-        <RootStack.Screen name="Licenses" component={LicensesScreen} />
-        <RootStack.Screen name="ErrorLog" component={ErrorLogScreen} />
+        {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+          <RootStack.Screen key={name} name={name} getComponent={loadScreen} />
+        ))}
         {WidgetChooserScreen && (
           <RootStack.Screen name="WidgetChooser" component={WidgetChooserScreen} />
         )}

@@ -6,8 +6,6 @@ const withXmlFile = require('./withXmlFile');
 const WIDGET_PROVIDERS = require('../../src/androidWidgets/widgetProviders.json');
 const GALLERY_MESSAGES = require('../../src/locales/widgetGalleryMessages.json');
 
-const ICON_FONT_PATH = './src/assets/fonts/MaterialDesignIcons.ttf';
-
 // Each redraw sets the next alarm. This update restarts that chain if the system dropped an alarm.
 const UPDATE_PERIOD_MS = 6 * 60 * 60 * 1000;
 
@@ -75,7 +73,5 @@ module.exports = function withWidgets(config) {
   config = withXmlFile(config, 'main/res/values/picker.xml', buildPickerStringsXml('en'));
   config = withXmlFile(config, 'main/res/values-b+ko/picker.xml', buildPickerStringsXml('ko'));
   config = withKoreanPreviews(config);
-  return withPlugins(config, [
-    ['react-native-android-widget', { widgets, fonts: [ICON_FONT_PATH] }],
-  ]);
+  return withPlugins(config, [['react-native-android-widget', { widgets }]]);
 };

@@ -11,13 +11,11 @@ export function isTimestamp(value) {
 }
 
 const requiredText = string().required();
-const timestamp = string()
-  .defined()
-  .test(
-    'timestamp',
-    '${path} must be an ISO 8601 timestamp',
-    (value) => value === null || isTimestamp(value),
-  );
+const timestamp = string().test(
+  'timestamp',
+  '${path} must be an ISO 8601 timestamp',
+  (value) => value === null || isTimestamp(value),
+);
 const nullableTimestamp = timestamp.nullable();
 const nonNegativeInteger = number().required().integer().min(0);
 
@@ -28,7 +26,7 @@ export const RECORD_SCHEMAS = {
     name: itemNameSchema,
     repeat: boolean().required(),
     iconKey: requiredText,
-    iconMode: requiredText.oneOf(['auto', 'manual']),
+    iconMode: string().defined().oneOf(['auto', 'manual']),
     order: number().required().integer(),
     checkedAt: nullableTimestamp,
     lastCheckedAt: nullableTimestamp,
@@ -43,9 +41,9 @@ export const RECORD_SCHEMAS = {
       (cycle) => cycle.returnAt === null || cycle.allDoneAt !== null,
     ),
   settings: object({
-    returnDelay: requiredText.oneOf(RETURN_DELAYS),
+    returnDelay: string().defined().oneOf(RETURN_DELAYS),
     onboarded: boolean().required(),
-    appearance: requiredText.oneOf(APPEARANCES),
+    appearance: string().defined().oneOf(APPEARANCES),
   }).required(),
   parking: object({
     floor: number().defined().nullable().integer().min(MIN_FLOOR).max(MAX_FLOOR).notOneOf([0]),
