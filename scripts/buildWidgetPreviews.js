@@ -3,13 +3,13 @@ const { chromium } = require('@playwright/test');
 const path = require('node:path');
 
 const { getLaunchOptions } = require('./launchOptions');
-const { requireWithJsx } = require('./requireWithJsx');
+const { requireEsModule } = require('./requireEsModule');
 const { renderStyleSheet, renderTreeToHtml } = require('./widgetPreviews/renderTreeToHtml');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../src/assets/widgetPreviews');
 
 async function buildWidgetPreviews() {
-  const { listPreviews } = requireWithJsx('scripts/widgetPreviews/listPreviews.js');
+  const { listPreviews } = requireEsModule('scripts/widgetPreviews/listPreviews.js');
   const styleSheet = renderStyleSheet();
   const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage({ deviceScaleFactor: 2 });

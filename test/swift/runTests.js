@@ -1,7 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { requireEsModule } = require('./requireEsModule');
 const {
   hasSwiftToolchain,
   MISSING_TOOLCHAIN_MESSAGE,
@@ -10,6 +9,7 @@ const {
   SWIFT_ENVIRONMENT,
 } = require('./toolchain');
 const { writeCoreBundle } = require('../../plugins/ios/writeCoreBundle');
+const { requireEsModule } = require('../../scripts/requireEsModule');
 
 function writeFixtures() {
   process.env.TZ = SWIFT_ENVIRONMENT.TZ;

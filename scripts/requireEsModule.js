@@ -4,11 +4,11 @@ const path = require('node:path');
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 
 /**
- * Loads a module that imports the Android widget views into Node. The widget library imports
- * react-native, which Node cannot load; building a widget tree calls none of it.
+ * Loads a project module whose imports and JSX Node cannot handle. The Android widget library
+ * imports react-native, which Node cannot load either; building a widget tree calls none of it.
  */
-function requireWithJsx(relativePath) {
-  const outfile = path.join(PROJECT_ROOT, '.build/jsxModules', relativePath);
+function requireEsModule(relativePath) {
+  const outfile = path.join(PROJECT_ROOT, '.build/modules', relativePath);
   esbuild.buildSync({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: [relativePath],
@@ -24,4 +24,4 @@ function requireWithJsx(relativePath) {
   return require(outfile);
 }
 
-module.exports = { requireWithJsx };
+module.exports = { requireEsModule };
