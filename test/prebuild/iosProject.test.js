@@ -1,4 +1,5 @@
 import { XcodeProject } from '@bacons/xcode';
+import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
@@ -62,6 +63,25 @@ describe.each([APP, EXTENSION])('target %s', (targetName) => {
       'com.apple.security.application-groups': ['group.app.doorstep.checklist'],
     });
   });
+});
+
+// Covers the patch of @expo/cli, which otherwise omits both flags when APPLE_TEAM_ID is set.
+test('a device build lets Xcode create the provisioning profiles', () => {
+  const script = `
+    const modulePath = require.resolve('@expo/cli/build/src/run/ios/XcodeBuild', {
+      paths: [require.resolve('expo')],
+    });
+    require(modulePath)
+      .getXcodeBuildArgsAsync({ projectRoot: process.cwd(), xcodeProject: {}, device: {} })
+      .then((buildArguments) => console.log(buildArguments.join('\\n')));`;
+  const output = execFileSync(process.execPath, ['--eval', script], {
+    cwd: projectDirectory,
+    encoding: 'utf8',
+  });
+
+  expect(output.split('\n')).toEqual(
+    expect.arrayContaining(['-allowProvisioningUpdates', '-allowProvisioningDeviceRegistration']),
+  );
 });
 
 describe('app', () => {
