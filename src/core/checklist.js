@@ -1,4 +1,8 @@
 import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+
+/** Checks further apart than this do not belong to one departure. */
+const MAX_DEPARTURE_DURATION_MS = 30 * 60 * 1000;
 
 export function isChecked(item) {
   return item.checkedAt !== null;
@@ -29,4 +33,13 @@ export function summarizeChecklist({ items, cycle }) {
   // cycle, so `allDoneAt` belongs to an earlier one.
   const completedAt = max(doneItems.map((item) => item.checkedAt)).toISOString();
   return { ...lists, status: 'allChecked', completedAt };
+}
+
+/**
+ * Returns the time of the oldest check in an 'allChecked' summary when it is so much older than
+ * `completedAt` that showing `completedAt` alone would overstate it. Otherwise returns null.
+ */
+export function getEarlyCheckDate({ doneItems, completedAt }) {
+  const oldestDate = min([completedAt, ...doneItems.map((item) => item.checkedAt)]);
+  return new Date(completedAt) - oldestDate > MAX_DEPARTURE_DURATION_MS ? oldestDate : null;
 }

@@ -1,3 +1,4 @@
+import { getEarlyCheckDate } from './checklist';
 import { STATUS_MESSAGES } from '../locales/statusMessages';
 import { formatTimestamp } from '../utils/formatTime';
 
@@ -7,4 +8,12 @@ export function describeCheckTime({ checkedAt, lastCheckedAt }, renderOptions) {
   if (checkedAt) return messages.checked(formatTimestamp(checkedAt, renderOptions));
   if (lastCheckedAt) return messages.lastChecked(formatTimestamp(lastCheckedAt, renderOptions));
   return null;
+}
+
+/** Returns "8:13 AM" for an 'allChecked' summary, or "8:12 AM – 1:12 PM" after an early check. */
+export function describeCompletionTime(checklist, renderOptions) {
+  return [getEarlyCheckDate(checklist), checklist.completedAt]
+    .filter(Boolean)
+    .map((date) => formatTimestamp(date, renderOptions))
+    .join(' – ');
 }

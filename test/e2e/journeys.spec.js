@@ -74,6 +74,19 @@ test('an item added during the wait does not hide the others the next morning', 
   await expect(getRow(page, 'Gas, last checked yesterday 8:12 AM')).not.toBeChecked();
 });
 
+test('checking a late addition does not make the morning checks look recent', async ({ page }) => {
+  await openWithItems(page, 'Gas');
+  await checkOnLockScreen(page, 'Gas');
+  await addByVoice(page, 'Parcel');
+  await advanceClock(page, '+1 hour', '+1 hour');
+
+  await checkOnLockScreen(page, 'Parcel');
+
+  await expect(getWidget(page, 'Lock checklist').getByRole('img')).toHaveAccessibleName(
+    'All checked, 8:12 AM – 10:12 AM',
+  );
+});
+
 test('a driver still sees the floor, with its date, three days after leaving home', async ({
   page,
 }) => {

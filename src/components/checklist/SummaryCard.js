@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getEarlyCheckDate } from '../../core/checklist';
+import { describeCompletionTime } from '../../core/describeCheckTime';
 import { useRecords, useRenderOptions } from '../../hooks/useAppStore';
 import { useChecklist } from '../../hooks/useChecklist';
 import { useMessages } from '../../hooks/useMessages';
@@ -20,11 +22,15 @@ export default function SummaryCard() {
   const statusMessages = useMessages(STATUS_MESSAGES);
   const renderOptions = useRenderOptions();
   const { allDoneAt } = useRecords('cycle');
-  const { status, remainingItems, doneItems, completedAt } = useChecklist();
+  const checklist = useChecklist();
+  const { status, remainingItems, doneItems, completedAt } = checklist;
   const isAllChecked = status === 'allChecked';
   const itemCount = remainingItems.length + doneItems.length;
 
   function getSubtitle() {
+    if (isAllChecked && getEarlyCheckDate(checklist)) {
+      return describeCompletionTime(checklist, renderOptions);
+    }
     if (isAllChecked) return formatStandaloneTime(completedAt, renderOptions);
     if (allDoneAt) return messages.lastAllChecked(formatTimestamp(allDoneAt, renderOptions));
     return messages.gestureHint;

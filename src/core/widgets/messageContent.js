@@ -1,6 +1,7 @@
 import { STATUS_MESSAGES } from '../../locales/statusMessages';
 import { WIDGET_MESSAGES } from '../../locales/widgetMessages';
-import { formatTimePhrase, formatTimestamp } from '../../utils/formatTime';
+import { formatTimePhrase } from '../../utils/formatTime';
+import { describeCompletionTime } from '../describeCheckTime';
 import { ADD_ITEM_URL } from '../links';
 import { buildAddButton, buildSymbolIcon, CHECK_MARK_ICON } from './elements';
 
@@ -27,7 +28,7 @@ function buildEmptyBody({ language }) {
 
 function buildAllCheckedBody({ state, checklist, widgetConfig, renderOptions }) {
   const { language } = renderOptions;
-  const captionParts = [formatTimestamp(checklist.completedAt, renderOptions)];
+  const captionParts = [describeCompletionTime(checklist, renderOptions)];
   if (
     state.cycle.returnAt &&
     state.items.length > 0 &&

@@ -4,7 +4,7 @@ import { formatTimestamp } from '../../utils/formatTime';
 import { joinLabels } from '../../utils/joinLabels';
 import { findById } from '../../utils/records';
 import { isChecked } from '../checklist';
-import { describeCheckTime } from '../describeCheckTime';
+import { describeCheckTime, describeCompletionTime } from '../describeCheckTime';
 import {
   buildCheckElement,
   buildItemIcon,
@@ -53,7 +53,7 @@ function buildCheckedContent(item, { checklist, widgetConfig, renderOptions }) {
     return { ...content, layout: 'compact', body: { ...body, title, caption } };
   }
   const overline = isAllChecked
-    ? `${allCheckedText} ${formatTimestamp(checklist.completedAt, renderOptions)}`
+    ? `${allCheckedText} ${describeCompletionTime(checklist, renderOptions)}`
     : undefined;
   return {
     ...content,
