@@ -1,5 +1,6 @@
 // Writes every screen, dialog, state and widget preview to build/screenshots.
 import { test } from '../test/e2e/fixtures';
+import { scaleFonts } from '../test/e2e/scaleFonts';
 import { listScenarios, openScenario } from '../test/e2e/scenarios';
 import * as states from '../test/e2e/screenStates';
 import { buildDate } from '../test/support/builders';
@@ -7,9 +8,11 @@ import { buildDate } from '../test/support/builders';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LOCALES = { en: 'en-US', ko: 'ko-KR' };
 const PHONES = [
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  { label: '390', width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 1 },
+  { label: '320', width: 320, height: 568, insets: { top: 20 }, fontScale: 1 },
+  { label: '320-large-text', width: 320, height: 568, insets: { top: 20 }, fontScale: 2 },
 ];
+const LAYOUT_TIME_MS = 200;
 const WIDGET_SCENARIOS = {
   active: {},
   completed: { buildState: states.buildCompletedState },
@@ -20,14 +23,16 @@ const WIDGET_SCENARIOS = {
 };
 
 function defineScreenshots(language, variantName) {
-  for (const { width, height, insets } of PHONES) {
+  for (const { label, width, height, insets, fontScale } of PHONES) {
     for (const [name, scenario] of listScenarios(language)) {
-      test(`${name} at ${width}×${height}`, async ({ page, context }) => {
+      test(`${name} at ${label}`, async ({ page, context }) => {
         const session = await context.newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
         await page.setViewportSize({ width, height });
         await openScenario(page, scenario, language);
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}-${width}/${name}.png` });
+        await page.evaluate(scaleFonts, fontScale);
+        await page.waitForTimeout(LAYOUT_TIME_MS);
+        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}-${label}/${name}.png` });
       });
     }
   }
