@@ -13,7 +13,7 @@ function doNothing() {}
 
 /**
  * Returns browser stand-ins for the phone's `adapters`, and the controls of the device panel.
- * `?platform=android` in the address selects Android's wording, and `?clock=24` the 24-hour clock.
+ * `?os=android` in the address selects Android's wording, and `?clock=24` the 24-hour clock.
  */
 export function createPreviewDevice() {
   const faults = createStore(() => ({ shouldFailReads: false, shouldFailWrites: false }));
@@ -40,7 +40,7 @@ export function createPreviewDevice() {
   };
 
   const adapters = {
-    platformName: query.get('platform') ?? 'ios',
+    platformName: query.get('os') ?? 'ios',
     sharedStore,
     keyValueStorage: AsyncStorage,
     reloadWidgets: doNothing,

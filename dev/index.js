@@ -25,7 +25,7 @@ loadAsync({ [FONT_FAMILIES.medium]: mediumFont, [FONT_FAMILIES.bold]: boldFont, 
 /** `?root=quickAdd`, `chooseItem` or `chooseCounter` selects one of Android's other activities. */
 function PhoneRoot() {
   const rootName = new URLSearchParams(window.location.search).get('root');
-  const openApp = () => device.openUrl('app://?platform=android');
+  const openApp = () => device.openUrl('app://?os=android');
   const rootProps = { store, adapters: device.adapters };
   const chooserProps = { ...rootProps, widgetId: 1, onSaved: openApp, onCancel: openApp };
 

@@ -43,11 +43,11 @@ function readFont({ fileName, ...font }) {
   return { ...font, text: fs.readFileSync(`src/assets/fonts/${fileName}`, 'utf8') };
 }
 
-/** Returns `[key, works]` for each distinct result of `getKey`. */
-function groupWorks(works, getKey) {
-  return [...new Set(works.map(getKey))].map((key) => [
+/** Returns `[key, dependencies]` for each distinct result of `getKey`. */
+function groupDependencies(dependencies, getKey) {
+  return [...new Set(dependencies.map(getKey))].map((key) => [
     key,
-    works.filter((work) => getKey(work) === key),
+    dependencies.filter((dependency) => getKey(dependency) === key),
   ]);
 }
 
@@ -65,13 +65,18 @@ function extractTerms(text) {
     .trim();
 }
 
-const allWorks = [...listBundledPackageDirectories().map(readPackage), ...FONTS.map(readFont)];
-const licenses = groupWorks(allWorks, (work) => work.licenseId).map(([licenseId, works]) => ({
-  licenseId,
-  notices: groupWorks(works, getCopyright).map(([copyright, ownerWorks]) => ({
-    packageNames: [...new Set(ownerWorks.map((work) => work.name))],
-    copyright,
-  })),
-  text: extractTerms(works.find((work) => work.text).text),
-}));
+const allDependencies = [
+  ...listBundledPackageDirectories().map(readPackage),
+  ...FONTS.map(readFont),
+];
+const licenses = groupDependencies(allDependencies, (dependency) => dependency.licenseId).map(
+  ([licenseId, dependencies]) => ({
+    licenseId,
+    notices: groupDependencies(dependencies, getCopyright).map(([copyright, group]) => ({
+      packageNames: [...new Set(group.map((dependency) => dependency.name))],
+      copyright,
+    })),
+    text: extractTerms(dependencies.find((dependency) => dependency.text).text),
+  }),
+);
 fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);

@@ -7,6 +7,7 @@
  */
 import { sortItems } from './core/checklist';
 import { applyWidgetCommand } from './core/commands';
+import { createQuickAddCommand } from './core/quickAdd';
 import * as voice from './core/voice';
 import { createGalleryState, GALLERY_SELECTION } from './core/widgets/galleryState';
 import {
@@ -52,7 +53,7 @@ export function runCommand(requestJson) {
 /** Takes `{ itemId, name }`. Returns `{ nextSnapshotText, result: { reply, isNameEmpty } }`. */
 export function addSpokenItem(requestJson) {
   const { snapshotText, parameters, renderOptions } = parseRequest(requestJson);
-  const command = voice.createQuickAddCommand(parameters.itemId, parameters.name);
+  const command = createQuickAddCommand(parameters.itemId, parameters.name);
   const { nextSnapshotText, errorCode } = applyToSnapshot(snapshotText, command, renderOptions);
   const reply = voice.describeAddResult(errorCode, command, renderOptions.language);
   const isNameEmpty = errorCode === 'nameEmpty';

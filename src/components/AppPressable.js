@@ -1,11 +1,31 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** A `Pressable` that shows its pressed and disabled states. */
-export default function AppPressable({ role = 'button', disabled, style, ...pressableProps }) {
+import { usePressTracker } from '../hooks/usePressTracker';
+
+/**
+ * A `Pressable` that shows its pressed and disabled states. Set `ignoresDoubleTap` on a control
+ * that changes the checklist: the first tap of a double tap may have moved it under the finger.
+ */
+export default function AppPressable({
+  role = 'button',
+  disabled,
+  ignoresDoubleTap,
+  onPress,
+  style,
+  ...pressableProps
+}) {
+  const pressTracker = usePressTracker();
+
+  function handlePress(event) {
+    const { isDoubleTap } = pressTracker.recordPress(event);
+    if (!(isDoubleTap && ignoresDoubleTap)) onPress?.();
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

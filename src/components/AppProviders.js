@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AdaptersContext } from '../hooks/useAdapters';
 import { StoreContext } from '../hooks/useAppStore';
 import { ColorSchemeContext } from '../hooks/usePalette';
+import { createPressTracker, PressTrackerContext } from '../hooks/usePressTracker';
 import { ReduceMotionContext, useSystemReduceMotion } from '../hooks/useReduceMotion';
 
 /** Provides the store, the adapters and the theme to one React root. */
@@ -18,6 +19,7 @@ export default function AppProviders({ store, adapters, children }) {
   );
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const shouldReduceMotion = useSystemReduceMotion();
+  const [pressTracker] = useState(createPressTracker);
 
   useEffect(() => {
     adapters.setNativeAppearance(appearance);
@@ -31,7 +33,7 @@ export default function AppProviders({ store, adapters, children }) {
             <GestureHandlerRootView style={styles.root}>
               <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                 <StatusBar style="light" />
-                {children}
+                <PressTrackerContext value={pressTracker}>{children}</PressTrackerContext>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </ReduceMotionContext>

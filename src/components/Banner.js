@@ -22,7 +22,7 @@ export default function Banner({ variant, iconName, actionLabel, onAction, child
           {children}
         </View>
       </View>
-      <Button variant={variant} isCompact label={actionLabel} onPress={onAction} />
+      <Button variant={variant} isCompact ignoresDoubleTap label={actionLabel} onPress={onAction} />
     </View>
   );
 }

@@ -21,6 +21,6 @@ export default function StatusMessage({ illustration, title, description, childr
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 24 },
   title: { marginTop: 24 },
-  description: { marginTop: 8, maxWidth: 300 },
+  description: { marginTop: 8, maxWidth: 260 },
   actions: { marginTop: 24, minWidth: 180, maxWidth: '100%' },
 });

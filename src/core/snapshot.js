@@ -1,7 +1,7 @@
 import { validateRecords } from './validateRecords';
 import { parseJson } from '../utils/parseJson';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export function serializeSnapshot(state) {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...state });

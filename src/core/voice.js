@@ -5,11 +5,6 @@ import { VOICE_MESSAGES } from '../locales/voiceMessages';
 import { formatTimePhrase } from '../utils/formatTime';
 import { findById } from '../utils/records';
 
-/** Returns the command of an add from the locked phone, which always saves a one-time item. */
-export function createQuickAddCommand(itemId, name) {
-  return { type: 'addItem', itemId, name, repeat: false, manualIconKey: null };
-}
-
 /** Returns the spoken reply to an `addItem` command whose result had `errorCode`. */
 export function describeAddResult(errorCode, command, language) {
   const messages = VOICE_MESSAGES[language];

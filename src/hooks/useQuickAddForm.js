@@ -5,7 +5,7 @@ import { useAdapters } from './useAdapters';
 import { useAppStore, useRenderOptions } from './useAppStore';
 import { useMessages } from './useMessages';
 import { describeRefusal } from '../core/describeRefusal';
-import { createQuickAddCommand } from '../core/voice';
+import { createQuickAddCommand } from '../core/quickAdd';
 import { QUICK_ADD_MESSAGES } from '../locales/quickAddMessages';
 
 /** Holds the draft of quick add. `saveItem` calls `onSaved` after the commit, and saves only once. */

@@ -5,15 +5,15 @@ import { useItemCommand } from './useItemCommand';
 import { isChecked } from '../core/checklist';
 
 /** Returns the callback props of every `ChecklistRow`. They are stable, so rows stay memoized. */
-export function useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder }) {
+export function useRowHandlers({ freezeOrder, unfreezeOrder, hasJustReordered }) {
   const navigation = useNavigation();
   const submitItemCommand = useItemCommand();
   const lastSwipedRowRef = useRef(null);
 
   return useMemo(
     () => ({
-      onToggle(item, pressEvent) {
-        if (!acceptPress(pressEvent)) return;
+      onToggle(item) {
+        if (hasJustReordered()) return;
         freezeOrder();
         const result = submitItemCommand(isChecked(item) ? 'uncheckItem' : 'checkItem', item.id);
         if (result?.hasCompletedCycle) unfreezeOrder();
@@ -21,9 +21,7 @@ export function useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder }) {
       onEdit(item) {
         navigation.navigate('EditItem', { itemId: item.id });
       },
-      /** `pressEvent` is absent for the accessibility action. */
-      onDelete(item, pressEvent) {
-        if (pressEvent && !acceptPress(pressEvent)) return;
+      onDelete(item) {
         unfreezeOrder();
         submitItemCommand('deleteItem', item.id);
       },
@@ -34,6 +32,6 @@ export function useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder }) {
         lastSwipedRowRef.current = swipeableRef;
       },
     }),
-    [acceptPress, freezeOrder, navigation, submitItemCommand, unfreezeOrder],
+    [freezeOrder, hasJustReordered, navigation, submitItemCommand, unfreezeOrder],
   );
 }

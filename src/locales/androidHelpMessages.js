@@ -88,7 +88,7 @@ export const ANDROID_HELP_MESSAGES = {
           steps: [
             ['gesture-tap-hold', '빈 곳을 길게 누르고 위젯을 눌러요.'],
             ['drag-variant', '도어스텝을 찾아 위젯을 길게 눌러 화면에 끌어다 놓아요.'],
-            ['format-list-checks', '항목 하나와 카운터 위젯은 보여 줄 것을 골라요.'],
+            ['format-list-checks', '“항목 하나”와 “카운터” 위젯은 보여 줄 것을 골라요.'],
           ],
           note: '위젯에는 항목이 몇 분 늦게 돌아올 수 있어요. “모두 확인 ✓”을 누르면 새로 고쳐져요.',
         },
@@ -151,7 +151,7 @@ export const ANDROID_HELP_MESSAGES = {
             ['gesture-double-tap', '빠른 탭을 켜고 앱 열기를 골라요.'],
             ['plus', '톱니바퀴를 눌러 도어스텝의 항목 추가 바로가기를 골라요.'],
           ],
-          note: '다른 휴대폰에서는 측면 버튼이나 제스처로 앱 바로가기를 열 수 있기도 해요.',
+          note: '다른 휴대폰에서는 측면 버튼이나 제스처로 앱 바로가기를 열 수도 있어요.',
         },
       ],
     },

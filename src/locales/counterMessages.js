@@ -39,6 +39,6 @@ export const COUNTER_MESSAGES = {
     resetDescription: (value) => `${value}에서 0으로 돌아가요.`,
     deleteCounter: '카운터 삭제',
     deleteTitle: (name) => `${name} 카운터를 삭제할까요?`,
-    deleteDescription: (value) => `지금까지 센 ${value}도 함께 지워져요.`,
+    deleteDescription: (value) => `지금까지 센 횟수(${value})도 함께 지워져요.`,
   },
 };

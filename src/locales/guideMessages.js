@@ -17,7 +17,7 @@ export const GUIDE_MESSAGES = {
       iosWidgets: {
         title: 'Check from the Lock Screen',
         description:
-          'Hold the Lock Screen, tap Customize and add Doorstep. Glance at the phone so Face ID knows you, then tap a picture.',
+          'Hold the Lock Screen, tap Customize and add Doorstep. After a glance for Face ID, tap a picture.',
       },
       androidWidgets: {
         title: 'Check from a widget',

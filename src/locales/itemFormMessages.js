@@ -9,10 +9,10 @@ export const ITEM_FORM_MESSAGES = {
     autoIconDescription: 'Picked from the name',
     iconCategories: { home: 'At home', carry: 'To take', other: 'Other' },
     order: 'Order',
-    position: (position, count) => `${position} of ${count}, in widgets too`,
+    position: (position, count) => `${position} of ${count}`,
     moveUp: 'Move up',
     moveDown: 'Move down',
-    itemGone: 'This item is no longer on your checklist.',
+    itemNotFound: 'This item is no longer on your checklist.',
     discardDialog: {
       title: 'Discard changes?',
       description: 'What you entered has not been saved.',
@@ -33,7 +33,7 @@ export const ITEM_FORM_MESSAGES = {
     position: (position, count) => `${count}개 중 ${position}번째`,
     moveUp: '위로 옮기기',
     moveDown: '아래로 옮기기',
-    itemGone: '이 항목은 이제 체크리스트에 없어요.',
+    itemNotFound: '이 항목은 이제 체크리스트에 없어요.',
     discardDialog: {
       title: '저장하지 않고 나갈까요?',
       description: '입력한 내용이 사라져요.',

@@ -3,7 +3,6 @@ export const STATUS_MESSAGES = {
   en: {
     checked: (time) => `checked ${time}`,
     lastChecked: (time) => `last checked ${time}`,
-    notChecked: 'not checked',
     leftToCheck: (count) => `${count} left to check`,
     allChecked: 'All checked',
     nothingToCheck: 'Nothing to check yet',
@@ -18,7 +17,6 @@ export const STATUS_MESSAGES = {
   ko: {
     checked: (time) => `${time} 확인`,
     lastChecked: (time) => `마지막 확인 ${time}`,
-    notChecked: '확인 전',
     leftToCheck: (count) => `${count}개 남았어요`,
     allChecked: '모두 확인했어요',
     nothingToCheck: '아직 확인할 게 없어요',

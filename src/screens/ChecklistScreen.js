@@ -12,7 +12,6 @@ import HeaderButton from '../components/layout/HeaderButton';
 import Screen from '../components/layout/Screen';
 import { isChecked } from '../core/checklist';
 import { useAppStore } from '../hooks/useAppStore';
-import { useDoubleTapGuard } from '../hooks/useDoubleTapGuard';
 import { useMessages } from '../hooks/useMessages';
 import { useTimeZoneRestart } from '../hooks/useTimeZoneRestart';
 import { CHECKLIST_MESSAGES } from '../locales/checklistMessages';
@@ -29,7 +28,6 @@ export default function ChecklistScreen({ navigation }) {
   const { screenTitles } = useMessages(COMMON_MESSAGES);
   const hasItems = useAppStore(({ visibleState }) => visibleState.items.length > 0);
   const isAllChecked = useAppStore(({ visibleState }) => visibleState.items.every(isChecked));
-  const acceptPress = useDoubleTapGuard();
   useTimeZoneRestart();
 
   // The other starter items stay offered until the user leaves this screen.
@@ -41,13 +39,7 @@ export default function ChecklistScreen({ navigation }) {
   }
 
   function renderStarterItems(title) {
-    return (
-      <StarterItems
-        title={title}
-        acceptPress={acceptPress}
-        onItemAdded={() => setHasAddedStarter(true)}
-      />
-    );
+    return <StarterItems title={title} onItemAdded={() => setHasAddedStarter(true)} />;
   }
 
   const headerButtons = HEADER_LINKS.map(({ routeName, iconName }) => (
@@ -69,16 +61,13 @@ export default function ChecklistScreen({ navigation }) {
     >
       {hasItems ? (
         <ItemList
-          acceptPress={acceptPress}
-          header={isAllChecked ? <ReturnBanner acceptPress={acceptPress} /> : null}
+          header={isAllChecked ? <ReturnBanner /> : null}
           footer={hasAddedStarter ? renderStarterItems(messages.addMore) : null}
         />
       ) : (
         <EmptyChecklist onAdd={openAddScreen} footer={renderStarterItems(messages.orStartWith)} />
       )}
-      <BottomBar acceptPress={acceptPress}>
-        {hasItems && <FloatingAddButton onPress={openAddScreen} />}
-      </BottomBar>
+      <BottomBar>{hasItems && <FloatingAddButton onPress={openAddScreen} />}</BottomBar>
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export default function EditItemScreen({ route }) {
   const [index, setIndex] = useState(initialIndex);
 
   function saveItem(values) {
-    if (!findById(items, itemId)) return messages.itemGone;
+    if (!findById(items, itemId)) return messages.itemNotFound;
     const errorMessage = submitFormCommand({ type: 'updateItem', itemId, ...values });
     return (
       errorMessage ?? submitFormCommand({ type: 'moveItem', itemId, offset: index - initialIndex })

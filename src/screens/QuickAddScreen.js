@@ -1,38 +1,30 @@
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import ConfirmDialog from '../components/dialogs/ConfirmDialog';
 import DraftItemIcon from '../components/DraftItemIcon';
+import FormScreen from '../components/layout/FormScreen';
 import ScreenHeader from '../components/layout/ScreenHeader';
 import ScreenScrollView from '../components/layout/ScreenScrollView';
 import NameField from '../components/NameField';
 import { MAX_ITEM_NAME_LENGTH } from '../core/limits';
-import { useContentPadding } from '../hooks/useContentPadding';
 import { useFieldVisibility } from '../hooks/useFieldVisibility';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { useMessages } from '../hooks/useMessages';
-import { usePalette } from '../hooks/usePalette';
 import { useQuickAddForm } from '../hooks/useQuickAddForm';
 import { COMMON_MESSAGES } from '../locales/commonMessages';
 import { ITEM_FORM_MESSAGES } from '../locales/itemFormMessages';
 import { QUICK_ADD_MESSAGES } from '../locales/quickAddMessages';
 import { STATUS_MESSAGES } from '../locales/statusMessages';
 
-/**
- * Shows over the lock screen, so it reads no record. It does not use `FormScreen`, whose save error
- * banner belongs to the unlocked app.
- */
+/** Shows over the lock screen, so it reads no record. */
 export default function QuickAddScreen({ onClose }) {
-  const palette = usePalette();
   const messages = useMessages(QUICK_ADD_MESSAGES);
   const { save } = useMessages(COMMON_MESSAGES);
   const { addItem } = useMessages(STATUS_MESSAGES);
   const { discardDialog } = useMessages(ITEM_FORM_MESSAGES);
-  const { bottom } = useSafeAreaInsets();
-  const footerPadding = useContentPadding(12);
   const { scrollViewRef, inputRef, onScrollViewLayout, onFieldLayout } = useFieldVisibility();
   const { name, errorMessage, changeName, saveItem } = useQuickAddForm(onClose);
   const [isDiscardPending, setIsDiscardPending] = useState(false);
@@ -48,12 +40,10 @@ export default function QuickAddScreen({ onClose }) {
   }, [errorMessage, inputRef]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
-      style={[styles.screen, { backgroundColor: palette.background }]}
+    <FormScreen
+      header={<ScreenHeader title={addItem} onClose={requestClose} />}
+      footer={<Button label={save} onPress={saveItem} />}
     >
-      <ScreenHeader title={addItem} onClose={requestClose} />
       <ScreenScrollView
         ref={scrollViewRef}
         onLayout={onScrollViewLayout}
@@ -79,9 +69,6 @@ export default function QuickAddScreen({ onClose }) {
           {messages.hint}
         </AppText>
       </ScreenScrollView>
-      <View style={[styles.footer, footerPadding]}>
-        <Button label={save} onPress={saveItem} />
-      </View>
       {isDiscardPending && (
         <ConfirmDialog
           {...discardDialog}
@@ -89,14 +76,12 @@ export default function QuickAddScreen({ onClose }) {
           onDismiss={() => setIsDiscardPending(false)}
         />
       )}
-    </KeyboardAvoidingView>
+    </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   fields: { gap: 12, paddingTop: 24, paddingBottom: 12 },
   icon: { alignItems: 'center' },
   hint: { paddingHorizontal: 4 },
-  footer: { paddingTop: 8 },
 });

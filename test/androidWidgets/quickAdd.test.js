@@ -4,7 +4,13 @@ import { BackHandler } from 'react-native';
 import { pressHardwareBack } from './pressHardwareBack';
 import QuickAddRoot from '../../src/QuickAddRoot';
 import { createAppStore } from '../../src/store/createAppStore';
-import { advanceTime, createScreenAdapters, pressButton, typeName } from '../screens/support';
+import {
+  advanceTime,
+  createScreenAdapters,
+  pressAt,
+  pressButton,
+  typeName,
+} from '../screens/support';
 import { buildItems, buildNumberedNames, buildState } from '../support/builders';
 import { readSnapshotState } from '../support/storage';
 
@@ -45,7 +51,7 @@ test('saves on the Return key', async () => {
 test('saves once for a double tap', async () => {
   const device = await openQuickAdd();
   typeName('Umbrella');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  pressAt(screen.getByRole('button', { name: 'Save' }), 700);
   await pressButton('Save');
   expect(readSnapshotState(device).items).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeWidgetHost, PLACED_WIDGETS } from './createFakeWidgetHost';
 import { pressHardwareBack } from './pressHardwareBack';
@@ -10,6 +10,7 @@ import {
   createScreenAdapters,
   launchApp,
   openLink,
+  pressAt,
   pressButton,
   typeName,
 } from '../screens/support';
@@ -57,7 +58,7 @@ describe('the configuration activity', () => {
 
   test('finishes once for taps on two options', async () => {
     const { onSaved } = await openChooser('singleItem');
-    fireEvent.press(screen.getByRole('button', { name: GAS_OPTION }));
+    pressAt(screen.getByRole('button', { name: GAS_OPTION }), 220);
     await pressButton('Parcel, One time only');
     expect(onSaved).toHaveBeenCalledTimes(1);
   });

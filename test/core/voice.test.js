@@ -1,4 +1,5 @@
-import { createQuickAddCommand, describeAddResult, describeItemStatus } from '../../src/core/voice';
+import { createQuickAddCommand } from '../../src/core/quickAdd';
+import { describeAddResult, describeItemStatus } from '../../src/core/voice';
 import {
   applyCommands,
   buildChecklistState,

@@ -43,15 +43,18 @@ test('check 1: a fresh install shows the guide once', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Nothing to check yet' })).toBeVisible();
 });
 
-test('check 2: "가스" gets the flame and "Bike" the letter B', async ({ page }) => {
-  await openWithItems(page);
+for (const [name, iconName, iconText] of [
+  ['가스', 'the flame', getGlyphText('fire')],
+  ['Bike', 'the letter B', 'B'],
+]) {
+  test(`check 2: "${name}" gets ${iconName}`, async ({ page }) => {
+    await openWithItems(page);
 
-  await addItem(page, '가스');
-  await addItem(page, 'Bike');
+    await addItem(page, name);
 
-  await expect(getRow(page, '가스')).toContainText(getGlyphText('fire'));
-  await expect(getRow(page, 'Bike').getByText('B', { exact: true })).toBeVisible();
-});
+    await expect(getRow(page, name).getByText(iconText, { exact: true })).toBeVisible();
+  });
+}
 
 test('check 3: a manual icon survives a rename', async ({ page }) => {
   await openWithItems(page, 'Door');
@@ -67,7 +70,9 @@ test('check 3: a manual icon survives a rename', async ({ page }) => {
   await expect(getRow(page, 'Gas')).toContainText(getGlyphText('window-closed-variant'));
 });
 
-test('check 4: one-time items go and repeating items return after 5 minutes', async ({ page }) => {
+test('check 4: completion deletes one-time items, and repeating items return after 5 minutes', async ({
+  page,
+}) => {
   await openWithItems(page, 'Door', 'Gas', { name: 'Parcel', repeat: false });
   await chooseReturnDelay(page, '5 minutes');
 

@@ -48,7 +48,7 @@ test('no recycled row is open after a deletion and a scroll', async ({ page }) =
   await expect(getButton(page, 'Delete')).toHaveCount(0);
 });
 
-test('two taps 150 ms apart on one spot check one item', async ({ page }) => {
+test('two taps 150 ms apart at one position check one item', async ({ page }) => {
   await openWithItems(page, 'Door', 'Gas', 'Light');
   await getRow(page, 'Door').hover();
   const { x, y } = await getRow(page, 'Door').boundingBox();

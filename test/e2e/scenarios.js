@@ -17,7 +17,7 @@ import { IOS_HELP_MESSAGES } from '../../src/locales/iosHelpMessages';
 import { ITEM_FORM_MESSAGES } from '../../src/locales/itemFormMessages';
 import { buildDate } from '../support/builders';
 
-const ANDROID_PATH = '/?platform=android';
+const ANDROID_PATH = '/?os=android';
 
 function createTypingStep(text) {
   return (page) => getNameField(page).fill(text);
@@ -50,7 +50,7 @@ export function listScenarios(language) {
   function listHelpScenarios(platformName, messageTable) {
     return Object.entries(messageTable[language]).map(([topicKey, { title }]) => [
       `help-${platformName}-${topicKey}`,
-      { path: `/?platform=${platformName}`, steps: [Settings, title] },
+      { path: `/?os=${platformName}`, steps: [Settings, title] },
     ]);
   }
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, getRow, pressAt, pressButton, pressByRole, renderChecklist } from './support';
+import { advanceTime, getRow, pressButton, pressByRole, renderChecklist } from './support';
 import { buildDate } from '../support/builders';
 import { readSnapshotState } from '../support/storage';
 
@@ -46,92 +46,6 @@ describe('checking', () => {
   });
 });
 
-describe('row order', () => {
-  test('a checked row stays where it is while taps continue', async () => {
-    await renderChecklist(['Door', 'Gas', 'Light']);
-
-    await pressByRole('checkbox', 'Door');
-    await pressByRole('checkbox', 'Gas');
-
-    expect(screen.queryByRole('heading', { name: 'Done' })).toBeNull();
-  });
-
-  test('checked rows move to Done once the taps pause', async () => {
-    await renderChecklist(['Door', 'Gas']);
-    await pressByRole('checkbox', 'Door');
-
-    await advanceTime(900);
-
-    expect(screen.getByRole('heading', { name: 'Done' })).toBeOnTheScreen();
-  });
-
-  test('a check and the move to Done render no other row again', async () => {
-    await renderChecklist(['Door', 'Gas']);
-    const initialProps = getRow('Gas').props;
-
-    await pressByRole('checkbox', 'Door');
-    await advanceTime(900);
-
-    expect(getRow('Gas').props).toBe(initialProps);
-  });
-});
-
-describe('double taps', () => {
-  test('a double tap on a row does not retract its check', async () => {
-    await renderChecklist(['Door', 'Gas']);
-
-    pressAt(getRow('Door'), 300);
-    await advanceTime(150);
-    pressAt(getRow('Door'), 302);
-
-    expect(getRow('Door')).toBeChecked();
-  });
-
-  test('two taps 150 ms apart on one spot never check two items', async () => {
-    await renderChecklist(['Door', 'Gas', 'Light']);
-
-    pressAt(getRow('Door'), 300);
-    await advanceTime(150);
-    pressAt(getRow('Gas'), 302);
-    await advanceTime();
-
-    expect(getRow('Gas')).not.toBeChecked();
-  });
-
-  test('quick taps on different rows all count', async () => {
-    await renderChecklist(['Door', 'Gas', 'Light']);
-
-    pressAt(getRow('Light'), 460);
-    await advanceTime(50);
-    pressAt(getRow('Gas'), 380);
-    await advanceTime();
-
-    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
-  });
-
-  test('a double tap on the last row does not press Check again', async () => {
-    await renderChecklist(['Door']);
-
-    pressAt(getRow('Door'), 300);
-    await advanceTime(150);
-    pressAt(screen.getByRole('button', { name: 'Check again' }), 300);
-    await advanceTime();
-
-    expect(getRow(/^Door/)).toBeChecked();
-  });
-
-  test('a double tap on a starter item does not check the new row', async () => {
-    await renderChecklist([]);
-
-    pressAt(screen.getByRole('button', { name: 'Add Gas' }), 300);
-    await advanceTime(150);
-    pressAt(getRow('Gas'), 300);
-    await advanceTime();
-
-    expect(getRow('Gas')).not.toBeChecked();
-  });
-});
-
 describe('completion', () => {
   test('the banner shows when repeating items return', async () => {
     await renderChecklist(['Door']);
@@ -157,6 +71,14 @@ describe('completion', () => {
     await advanceTime(2 * MINUTE_MS);
 
     expect(screen.getByText('checked yesterday 11:58 PM')).toBeOnTheScreen();
+  });
+
+  test('the header shows the range of checks that were hours apart', async () => {
+    await renderChecklist(['Door', { name: 'Gas', checkedAt: buildDate('5:10').toISOString() }]);
+
+    await pressByRole('checkbox', 'Door');
+
+    expect(screen.getByText('5:10 AM – 8:12 AM')).toBeOnTheScreen();
   });
 
   test('Check again returns the items at once', async () => {
@@ -204,7 +126,7 @@ describe('starter items', () => {
     ).toHaveLength(4);
   });
 
-  test('they are gone after leaving the screen', async () => {
+  test('they are not offered after leaving the screen', async () => {
     await renderChecklist([]);
     await pressButton('Add Gas');
 

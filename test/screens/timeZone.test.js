@@ -1,6 +1,6 @@
 import { changeAppState, pressButton, pressByRole, renderChecklist } from './support';
 
-test('returning to the checklist looks for a new time zone', async () => {
+test('returning to the checklist requests the time zone comparison', async () => {
   const { restartIfTimeZoneChanged } = await renderChecklist(['Door']);
 
   await changeAppState('active');

@@ -13,12 +13,12 @@ function selectValidUndoOffer({ undoOffer, visibleState }) {
 }
 
 /** Floats over the checklist with the snackbar and `children`, the add button. */
-export default function BottomBar({ acceptPress, children }) {
+export default function BottomBar({ children }) {
   const contentPadding = useContentPadding();
   const undoOffer = useAppStore(selectValidUndoOffer);
   return (
     <View style={[styles.bar, contentPadding]}>
-      {undoOffer && <UndoSnackbar undoOffer={undoOffer} acceptPress={acceptPress} />}
+      {undoOffer && <UndoSnackbar undoOffer={undoOffer} />}
       {children}
     </View>
   );

@@ -35,7 +35,7 @@ function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
   function renderDeleteAction() {
     return (
       <View style={styles.deleteAction}>
-        {isSwiped && <SwipeDeleteButton onPress={(event) => onDelete(item, event)} />}
+        {isSwiped && <SwipeDeleteButton onPress={() => onDelete(item)} />}
       </View>
     );
   }
@@ -57,12 +57,14 @@ function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
         role="checkbox"
         aria-checked={isChecked(item)}
         aria-label={joinLabels(item.name, checkTimeText)}
+        accessibilityHint={item.repeat ? messages.repeat : undefined}
         accessibilityActions={[
           { name: 'edit', label: messages.edit },
           { name: 'delete', label: messages.delete },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={isSwiped ? undefined : (event) => onToggle(item, event)}
+        ignoresDoubleTap
+        onPress={isSwiped ? undefined : () => onToggle(item)}
         onLongPress={isSwiped ? undefined : () => onEdit(item)}
       >
         <ItemCard item={item} caption={checkTimeText} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useChecklist } from '../../hooks/useChecklist';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
@@ -13,6 +14,7 @@ import { BOTTOM_BAR_HEIGHT } from './BottomBar';
 export default function EmptyChecklist({ onAdd, footer }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const { nothingToCheck } = useMessages(STATUS_MESSAGES);
+  const { status } = useChecklist();
   const contentPadding = useContentPadding(BOTTOM_BAR_HEIGHT);
   const illustration = (
     <View style={styles.tiles}>
@@ -27,7 +29,7 @@ export default function EmptyChecklist({ onAdd, footer }) {
       <View>
         <StatusMessage
           illustration={illustration}
-          title={nothingToCheck}
+          title={status === 'allChecked' ? messages.nothingLeft : nothingToCheck}
           description={messages.emptyDescription}
         >
           <Button iconName="plus" label={messages.add} onPress={onAdd} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isChecked } from '../../core/checklist';
 import { useMessages } from '../../hooks/useMessages';
@@ -11,13 +11,18 @@ import Card from '../Card';
 import CheckCircle from '../CheckCircle';
 import ItemIcon from '../ItemIcon';
 
+/** Below this window width, smaller sizes keep "last checked yesterday 8:05 AM" on one line. */
+const REGULAR_MIN_WIDTH = 385;
+
 /** The look of one item, without interaction. `caption` is the line under the name, or null. */
 export default function ItemCard({ item, caption, style }) {
   const palette = usePalette();
   const messages = useMessages(COMMON_MESSAGES);
   const isDone = isChecked(item);
+  const isNarrow = useWindowDimensions().width < REGULAR_MIN_WIDTH;
+  const captionVariant = isNarrow ? 'caption' : 'label';
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, isNarrow && styles.narrowCard, style]}>
       <View style={styles.stripeMask}>
         <View
           style={[
@@ -26,17 +31,17 @@ export default function ItemCard({ item, caption, style }) {
           ]}
         />
       </View>
-      <ItemIcon item={item} />
+      <ItemIcon item={item} size={isNarrow ? 38 : 46} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <AppText variant="heading" style={styles.name}>
+          <AppText variant={isNarrow ? 'bodyBold' : 'heading'} style={styles.name}>
             {item.name}
           </AppText>
           {item.repeat && <Badge iconName="repeat" label={messages.repeat} />}
         </View>
         {caption && (
           <AppText
-            variant={isDone ? 'labelBold' : 'label'}
+            variant={isDone ? `${captionVariant}Bold` : captionVariant}
             color={isDone ? 'successText' : 'secondaryText'}
             isTabular
           >
@@ -57,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingLeft: 20,
   },
+  narrowCard: { gap: 8, paddingLeft: 14, paddingRight: 10 },
   stripeMask: { position: 'absolute', inset: 0, borderRadius: RADII.card, overflow: 'hidden' },
   stripe: { flex: 1, width: 6 },
   texts: { flex: 1, gap: 2 },

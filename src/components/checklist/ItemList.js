@@ -19,11 +19,11 @@ const DRAW_DISTANCE = 160;
 const getEntryType = (entry) => (entry.titleKey ? 'section' : 'item');
 const getEntryKey = (entry) => (entry.titleKey ? `section:${entry.titleKey}` : entry);
 
-export default function ItemList({ acceptPress, header, footer }) {
+export default function ItemList({ header, footer }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const contentPadding = useContentPadding(BOTTOM_BAR_HEIGHT);
-  const { entries, freezeOrder, unfreezeOrder } = useRowOrder();
-  const rowHandlers = useRowHandlers({ acceptPress, freezeOrder, unfreezeOrder });
+  const { entries, ...orderControls } = useRowOrder();
+  const rowHandlers = useRowHandlers(orderControls);
 
   // The key remounts a recycled row, which would otherwise keep another item's open Delete button.
   const renderEntry = useCallback(

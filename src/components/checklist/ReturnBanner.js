@@ -6,22 +6,18 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 
 /** Shown when no item remains. */
-export default function ReturnBanner({ acceptPress }) {
+export default function ReturnBanner() {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const renderOptions = useRenderOptions();
   const submitCommand = useSubmitCommand();
   const { returnAt } = useRecords('cycle');
-
-  function handleCheckAgain(pressEvent) {
-    if (acceptPress(pressEvent)) submitCommand({ type: 'restartCycle' });
-  }
 
   return (
     <Banner
       variant="success"
       iconName="clock-outline"
       actionLabel={messages.checkAgain}
-      onAction={handleCheckAgain}
+      onAction={() => submitCommand({ type: 'restartCycle' })}
     >
       <AppText variant="label">{returnAt ? messages.returnSubject : messages.leavingAgain}</AppText>
       {returnAt && (

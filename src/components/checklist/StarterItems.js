@@ -10,7 +10,7 @@ import Chip from '../Chip';
 import DraftItemIcon from '../DraftItemIcon';
 
 /** One-tap suggestions for the starter items that the checklist does not have yet. */
-export default function StarterItems({ title, acceptPress, onItemAdded }) {
+export default function StarterItems({ title, onItemAdded }) {
   const { createId, haptics } = useAdapters();
   const messages = useMessages(CHECKLIST_MESSAGES);
   const { itemNames } = useMessages(STARTER_MESSAGES);
@@ -18,8 +18,7 @@ export default function StarterItems({ title, acceptPress, onItemAdded }) {
   const submitCommand = useSubmitCommand();
   const offeredNames = itemNames.filter((name) => !items.some((item) => item.name === name));
 
-  function addStarterItem(name, pressEvent) {
-    if (!acceptPress(pressEvent)) return;
+  function addStarterItem(name) {
     submitCommand({ type: 'addItem', itemId: createId(), name, repeat: true, manualIconKey: null });
     haptics.playTap();
     onItemAdded();
@@ -38,7 +37,8 @@ export default function StarterItems({ title, acceptPress, onItemAdded }) {
             label={name}
             aria-label={messages.addStarterLabel(name)}
             icon={<DraftItemIcon name={name} size={28} />}
-            onPress={(pressEvent) => addStarterItem(name, pressEvent)}
+            ignoresDoubleTap
+            onPress={() => addStarterItem(name)}
           />
         ))}
       </View>

@@ -17,7 +17,7 @@ const DISMISS_TIMEOUT_MS = 8000;
 const ENTRY_OFFSET = 24;
 const TEXT_PROPS = { color: 'onSnackbar', maxFontSizeMultiplier: FIXED_BAR_MAX_FONT_SCALE };
 
-export default function UndoSnackbar({ undoOffer, acceptPress }) {
+export default function UndoSnackbar({ undoOffer }) {
   const palette = usePalette();
   const messages = useMessages(CHECKLIST_MESSAGES);
   const { allChecked } = useMessages(STATUS_MESSAGES);
@@ -31,8 +31,7 @@ export default function UndoSnackbar({ undoOffer, acceptPress }) {
     return () => clearTimeout(timeoutId);
   }, [dismissUndoOffer, undoOffer]);
 
-  function handleUndo(pressEvent) {
-    if (!acceptPress(pressEvent)) return;
+  function handleUndo() {
     submitCommand(undoOffer.undoCommand);
     dismissUndoOffer();
   }
@@ -53,6 +52,7 @@ export default function UndoSnackbar({ undoOffer, acceptPress }) {
       </View>
       <AppPressable
         aria-label={joinLabels(messages.undo, resultText)}
+        ignoresDoubleTap
         onPress={handleUndo}
         style={styles.undoButton}
       >

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { MAX_COUNTER_VALUE } from '../../core/limits';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -24,9 +24,10 @@ function CounterCard({ counter, onOpenDialog }) {
   const { id: counterId, name, value } = counter;
   const updatedText = messages.updated(formatTimestamp(counter.updatedAt, useRenderOptions()));
 
-  function stepCounter(type) {
-    submitCommand({ type, counterId });
+  function stepCounter(step) {
+    submitCommand({ type: step > 0 ? 'incrementCounter' : 'decrementCounter', counterId });
     haptics.playTap();
+    AccessibilityInfo.announceForAccessibility(formatCount(value + step));
   }
 
   return (
@@ -48,7 +49,6 @@ function CounterCard({ counter, onOpenDialog }) {
           </AppText>
         </AppPressable>
         <AppText
-          aria-live="polite"
           variant="display"
           color="primary"
           isTabular
@@ -74,7 +74,7 @@ function CounterCard({ counter, onOpenDialog }) {
             iconName="minus"
             aria-label={messages.decrementLabel(name)}
             disabled={value === 0}
-            onPress={() => stepCounter('decrementCounter')}
+            onPress={() => stepCounter(-1)}
           />
           <Button
             variant="tonal"
@@ -82,7 +82,7 @@ function CounterCard({ counter, onOpenDialog }) {
             iconName="plus"
             aria-label={messages.incrementLabel(name)}
             disabled={value === MAX_COUNTER_VALUE}
-            onPress={() => stepCounter('incrementCounter')}
+            onPress={() => stepCounter(1)}
           />
         </View>
       </View>

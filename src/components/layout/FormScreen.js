@@ -1,13 +1,12 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Screen from './Screen';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { usePalette } from '../../hooks/usePalette';
 
 const FOOTER_MARGIN = 12;
 
-/** A screen whose `footer` stays above the keyboard. */
+/** A screen whose `footer` stays above the keyboard. It reads no record and shows no notice. */
 export default function FormScreen({ header, footer, children }) {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
@@ -21,10 +20,9 @@ export default function FormScreen({ header, footer, children }) {
       keyboardVerticalOffset={-bottom}
       style={[styles.container, { backgroundColor: palette.background }]}
     >
-      <Screen header={header}>
-        {children}
-        <View style={[styles.footer, footerPadding]}>{footer}</View>
-      </Screen>
+      {header}
+      {children}
+      <View style={[styles.footer, footerPadding]}>{footer}</View>
     </KeyboardAvoidingView>
   );
 }

@@ -12,11 +12,11 @@ export default function SaveErrorBanner() {
   const messages = useMessages(STORAGE_MESSAGES);
   const hasSaveFailed = useAppStore((store) => store.hasSaveFailed && store.loadStatus === 'ready');
   const loadSnapshot = useAppStore((store) => store.loadSnapshot);
-  const { paddingLeft, paddingRight } = useContentPadding();
+  const contentPadding = useContentPadding();
 
   if (!hasSaveFailed) return null;
   return (
-    <View style={{ paddingLeft, paddingRight }}>
+    <View style={contentPadding}>
       <Banner
         variant="danger"
         iconName="alert-circle-outline"

@@ -13,9 +13,9 @@ export default function ScreenHeader({ title, onBack, onClose, children }) {
   return (
     <HeaderGradient style={styles.header}>
       {onClose ? (
-        <HeaderButton iconName="close" label={messages.close} onPress={() => onClose()} />
+        <HeaderButton iconName="close" label={messages.close} onPress={onClose} />
       ) : (
-        <HeaderButton iconName="chevron-left" label={messages.back} onPress={() => onBack()} />
+        <HeaderButton iconName="chevron-left" label={messages.back} onPress={onBack} />
       )}
       <AppText
         role="heading"

@@ -34,7 +34,7 @@ export default function WidgetIcon({
     backgroundColor: icon.fillColor[colorScheme],
   };
   return (
-    <View aria-hidden style={[styles.container, tileStyle]}>
+    <View aria-hidden style={[styles.container, { minWidth: size }, tileStyle]}>
       <Text allowFontScaling={false} style={glyphStyle}>
         {icon.text}
       </Text>

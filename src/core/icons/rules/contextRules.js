@@ -10,6 +10,7 @@ export const CONTEXT_RULES = [
     'car',
     `the car, my car, lock car, move car, charge car, start car, car lock, car alarm, car charg,
     parking, vehicle, truck, tesla, petrol, diesel, fuel, tyre, tire pressure, tires, oil change,
+    sunroof, back seat, 사이드 브레이크, 사이드브레이크, 블박,
     windshield, windscreen, ice scraper, handbrake, uber, taxi, 자동차, 차량, 주차, 세차, 주유,
     전기차, 시동, 타이어, 블랙박스, 엔진오일, 택시, 기름 넣, 차 빼, 차 잠, 차 충전, 🚗, 🚙, 🚘,
     ⛽, 🅿`,
@@ -70,6 +71,6 @@ export const CONTEXT_RULES = [
   createRule('alarm', `clock`),
   createLetterRule(`block`),
   createRule('door', `lock, bolt, 현관, 잠금, 잠갔, 잠궜, 🔒, 🔐`),
-  createRule('laptop', `엘지 그램, 엘지그램, lg 그램, lg그램, 서피스`),
+  createRule('laptop', `엘지 그램, 엘지그램, lg 그램, lg그램, 서피스, 마우스`),
   createRule('plant', `garden, 정원`),
 ];
