@@ -16,7 +16,7 @@ export default function AppPressable({
 }) {
   const pressTracker = usePressTracker();
 
-  function handlePress(event) {
+  function forwardPress(event) {
     const { isDoubleTap } = pressTracker.recordPress(event);
     if (!(isDoubleTap && ignoresDoubleTap)) onPress?.();
   }
@@ -25,7 +25,7 @@ export default function AppPressable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={handlePress}
+      onPress={forwardPress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

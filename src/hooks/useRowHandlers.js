@@ -18,12 +18,12 @@ export function useRowHandlers({ freezeOrder, unfreezeOrder, hasJustReordered })
         const result = submitItemCommand(isChecked(item) ? 'uncheckItem' : 'checkItem', item.id);
         if (result?.hasCompletedCycle) unfreezeOrder();
       },
-      onEdit(item) {
-        navigation.navigate('EditItem', { itemId: item.id });
+      onEdit(itemId) {
+        navigation.navigate('EditItem', { itemId });
       },
-      onDelete(item) {
+      onDelete(itemId) {
         unfreezeOrder();
-        submitItemCommand('deleteItem', item.id);
+        submitItemCommand('deleteItem', itemId);
       },
       /** Closes the previously swiped row, so that at most one Delete button shows. */
       onSwipeStart(swipeableRef) {

@@ -29,7 +29,11 @@ export function useStoreReloads() {
 
   useEffect(() => {
     let timeoutId;
-    function scheduleNextLoad({ visibleState }) {
+    function scheduleNextLoad({ visibleState, renderOptions }, previous) {
+      // Each load replaces `renderOptions`, so a timeout that has fired is always set again.
+      if (visibleState === previous.visibleState && renderOptions === previous.renderOptions) {
+        return;
+      }
       clearTimeout(timeoutId);
       if (!visibleState) return;
       const now = clock.getNow();

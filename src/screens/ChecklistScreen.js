@@ -1,31 +1,21 @@
 import { useEffect, useState } from 'react';
 
 import BottomBar from '../components/checklist/BottomBar';
+import ChecklistHeader from '../components/checklist/ChecklistHeader';
 import EmptyChecklist from '../components/checklist/EmptyChecklist';
 import FloatingAddButton from '../components/checklist/FloatingAddButton';
 import ItemList from '../components/checklist/ItemList';
 import ReturnBanner from '../components/checklist/ReturnBanner';
 import StarterItems from '../components/checklist/StarterItems';
-import SummaryCard from '../components/checklist/SummaryCard';
-import AppHeader from '../components/layout/AppHeader';
-import HeaderButton from '../components/layout/HeaderButton';
 import Screen from '../components/layout/Screen';
 import { isChecked } from '../core/checklist';
 import { useAppStore } from '../hooks/useAppStore';
 import { useMessages } from '../hooks/useMessages';
 import { useTimeZoneRestart } from '../hooks/useTimeZoneRestart';
 import { CHECKLIST_MESSAGES } from '../locales/checklistMessages';
-import { COMMON_MESSAGES } from '../locales/commonMessages';
-
-const HEADER_LINKS = [
-  { routeName: 'History', iconName: 'history' },
-  { routeName: 'Counters', iconName: 'car-outline' },
-  { routeName: 'Settings', iconName: 'cog-outline' },
-];
 
 export default function ChecklistScreen({ navigation }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
-  const { screenTitles } = useMessages(COMMON_MESSAGES);
   const hasItems = useAppStore(({ visibleState }) => visibleState.items.length > 0);
   const isAllChecked = useAppStore(({ visibleState }) => visibleState.items.every(isChecked));
   useTimeZoneRestart();
@@ -42,23 +32,8 @@ export default function ChecklistScreen({ navigation }) {
     return <StarterItems title={title} onItemAdded={() => setHasAddedStarter(true)} />;
   }
 
-  const headerButtons = HEADER_LINKS.map(({ routeName, iconName }) => (
-    <HeaderButton
-      key={routeName}
-      iconName={iconName}
-      label={screenTitles[routeName]}
-      onPress={() => navigation.navigate(routeName)}
-    />
-  ));
-
   return (
-    <Screen
-      header={
-        <AppHeader buttons={headerButtons}>
-          <SummaryCard />
-        </AppHeader>
-      }
-    >
+    <Screen header={<ChecklistHeader />}>
       {hasItems ? (
         <ItemList
           header={isAllChecked ? <ReturnBanner /> : null}

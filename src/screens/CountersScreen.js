@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,9 +9,9 @@ import ParkingCard from '../components/counters/ParkingCard';
 import ConfirmDialog from '../components/dialogs/ConfirmDialog';
 import Screen from '../components/layout/Screen';
 import ScreenHeader from '../components/layout/ScreenHeader';
+import ScreenList from '../components/layout/ScreenList';
 import SectionTitle from '../components/SectionTitle';
 import { useRecords, useSubmitCommand } from '../hooks/useAppStore';
-import { useContentPadding } from '../hooks/useContentPadding';
 import { useMessages } from '../hooks/useMessages';
 import { COMMON_MESSAGES } from '../locales/commonMessages';
 import { COUNTER_MESSAGES } from '../locales/counterMessages';
@@ -23,7 +22,6 @@ export default function CountersScreen({ navigation }) {
   const messages = useMessages(COUNTER_MESSAGES);
   const { parking } = useMessages(STATUS_MESSAGES);
   const { screenTitles } = useMessages(COMMON_MESSAGES);
-  const contentPadding = useContentPadding();
   const submitCommand = useSubmitCommand();
   const counters = useRecords('counters');
   const [dialog, setDialog] = useState(null);
@@ -49,7 +47,7 @@ export default function CountersScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title={screenTitles.Counters} onBack={navigation.goBack} />}>
-      <FlashList
+      <ScreenList
         data={counters}
         renderItem={renderCounter}
         keyExtractor={(counter) => counter.id}
@@ -62,7 +60,6 @@ export default function CountersScreen({ navigation }) {
             onPress={() => setDialog({ type: 'edit' })}
           />
         }
-        contentContainerStyle={contentPadding}
       />
       {dialog?.type === 'edit' && (
         <CounterDialog counter={dialog.counter} onDismiss={dismissDialog} />

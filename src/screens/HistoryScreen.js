@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 
 import ConfirmDialog from '../components/dialogs/ConfirmDialog';
@@ -7,13 +6,13 @@ import IconTile from '../components/IconTile';
 import HeaderButton from '../components/layout/HeaderButton';
 import Screen from '../components/layout/Screen';
 import ScreenHeader from '../components/layout/ScreenHeader';
+import ScreenList from '../components/layout/ScreenList';
 import ScreenScrollView from '../components/layout/ScreenScrollView';
 import SectionTitle from '../components/SectionTitle';
 import StatusMessage from '../components/StatusMessage';
 import { groupHistoryByDay } from '../core/history';
 import { HISTORY_RETENTION_DAYS } from '../core/limits';
 import { useRecords, useRenderOptions, useSubmitCommand } from '../hooks/useAppStore';
-import { useContentPadding } from '../hooks/useContentPadding';
 import { useMessages } from '../hooks/useMessages';
 import { COMMON_MESSAGES } from '../locales/commonMessages';
 import { HISTORY_MESSAGES } from '../locales/historyMessages';
@@ -30,14 +29,13 @@ function buildRows(history, renderOptions) {
   ]);
 }
 
-function renderRow({ item: row }) {
+function renderHistoryRow({ item: row }) {
   return row.heading ? <SectionTitle>{row.heading}</SectionTitle> : <HistoryRow {...row} />;
 }
 
 export default function HistoryScreen({ navigation }) {
   const messages = useMessages(HISTORY_MESSAGES);
   const { screenTitles } = useMessages(COMMON_MESSAGES);
-  const contentPadding = useContentPadding();
   const submitCommand = useSubmitCommand();
   const renderOptions = useRenderOptions();
   const history = useRecords('history');
@@ -59,12 +57,11 @@ export default function HistoryScreen({ navigation }) {
   return (
     <Screen header={header}>
       {rows.length > 0 ? (
-        <FlashList
+        <ScreenList
           data={rows}
-          renderItem={renderRow}
+          renderItem={renderHistoryRow}
           getItemType={(row) => (row.heading ? 'heading' : 'entry')}
           tabIndex={0}
-          contentContainerStyle={contentPadding}
         />
       ) : (
         <ScreenScrollView>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import AppPressable from '../components/AppPressable';
@@ -7,10 +6,10 @@ import DraftItemIcon from '../components/DraftItemIcon';
 import IconOption from '../components/itemForm/IconOption';
 import Screen from '../components/layout/Screen';
 import ScreenHeader from '../components/layout/ScreenHeader';
+import ScreenList from '../components/layout/ScreenList';
 import OptionCard from '../components/OptionCard';
 import SectionTitle from '../components/SectionTitle';
 import { ICONS_BY_CATEGORY } from '../core/icons/catalog';
-import { useContentPadding } from '../hooks/useContentPadding';
 import { useMessages } from '../hooks/useMessages';
 import { ITEM_FORM_MESSAGES } from '../locales/itemFormMessages';
 
@@ -28,7 +27,6 @@ function setCategorySpan(layout, entry, index, columnCount) {
 export default function IconPickerScreen({ navigation, route }) {
   const { returnRouteName, name, manualIconKey: selectedIconKey } = route.params;
   const messages = useMessages(ITEM_FORM_MESSAGES);
-  const contentPadding = useContentPadding();
   const columnCount = useWindowDimensions().width < FIVE_COLUMN_MIN_WIDTH ? 4 : 5;
   const isAuto = selectedIconKey === null;
 
@@ -67,7 +65,7 @@ export default function IconPickerScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader title={messages.chooseIcon} onBack={navigation.goBack} />}>
-      <FlashList
+      <ScreenList
         data={GRID_ENTRIES}
         numColumns={columnCount}
         renderItem={renderEntry}
@@ -75,7 +73,6 @@ export default function IconPickerScreen({ navigation, route }) {
         getItemType={({ type }) => type}
         overrideItemLayout={setCategorySpan}
         ListHeaderComponent={autoOption}
-        contentContainerStyle={contentPadding}
       />
     </Screen>
   );

@@ -71,7 +71,7 @@ function Header({ theme, body }) {
 export default function IconGridLayout({ model: { size, body, items, buttons }, theme }) {
   const { Cell, indexRows } = GRIDS_BY_SIZE[size];
 
-  function renderCell(itemIndex) {
+  function renderGridSlot(itemIndex) {
     if (itemIndex >= items.length) return <FlexWidget key={itemIndex} style={FLEX_WIDTH} />;
     return <Cell key={itemIndex} theme={theme} item={items[itemIndex]} />;
   }
@@ -82,7 +82,7 @@ export default function IconGridLayout({ model: { size, body, items, buttons }, 
         <Header theme={theme} body={body} />
         {indexRows.map((itemIndexes, rowIndex) => (
           <FlexWidget key={rowIndex} style={{ ...FLEX_HEIGHT, ...ROW }}>
-            {itemIndexes.map(renderCell)}
+            {itemIndexes.map(renderGridSlot)}
           </FlexWidget>
         ))}
       </FlexWidget>

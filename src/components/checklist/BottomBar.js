@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import UndoSnackbar from './UndoSnackbar';
@@ -15,7 +16,8 @@ function selectValidUndoOffer({ undoOffer, visibleState }) {
 /** Floats over the checklist with the snackbar and `children`, the add button. */
 export default function BottomBar({ children }) {
   const contentPadding = useContentPadding();
-  const undoOffer = useAppStore(selectValidUndoOffer);
+  // Deferred, so that the tapped row is drawn first.
+  const undoOffer = useDeferredValue(useAppStore(selectValidUndoOffer));
   return (
     <View style={[styles.bar, contentPadding]}>
       {undoOffer && <UndoSnackbar undoOffer={undoOffer} />}

@@ -2,24 +2,12 @@ import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
-import { isChecked } from '../../core/checklist';
-import { describeCheckTime } from '../../core/describeCheckTime';
-import { useAppStore, useRenderOptions } from '../../hooks/useAppStore';
-import { useMessages } from '../../hooks/useMessages';
-import { COMMON_MESSAGES } from '../../locales/commonMessages';
-import { joinLabels } from '../../utils/joinLabels';
-import { findById } from '../../utils/records';
-import AppPressable from '../AppPressable';
-import ItemCard from './ItemCard';
+import ItemCheckbox from './ItemCheckbox';
 import SwipeDeleteButton from './SwipeDeleteButton';
 
-function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
-  const messages = useMessages(COMMON_MESSAGES);
-  const renderOptions = useRenderOptions();
-  const item = useAppStore(({ visibleState }) => findById(visibleState.items, itemId));
+/** The swipeable part of a row. It does not read the item, so a check does not render it again. */
+function ChecklistRow({ itemId, onSwipeStart, ...itemHandlers }) {
   const swipeableRef = useRef(null);
-
-  // A swipe can also fire a press, which must not check the item.
   const [isSwiped, setIsSwiped] = useState(false);
 
   function handleSwipeStart() {
@@ -27,23 +15,14 @@ function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
     onSwipeStart(swipeableRef);
   }
 
-  function handleAccessibilityAction({ nativeEvent: { actionName } }) {
-    if (actionName === 'edit') onEdit(item);
-    if (actionName === 'delete') onDelete(item);
-  }
-
   function renderDeleteAction() {
     return (
       <View style={styles.deleteAction}>
-        {isSwiped && <SwipeDeleteButton onPress={() => onDelete(item)} />}
+        {isSwiped && <SwipeDeleteButton onPress={() => itemHandlers.onDelete(itemId)} />}
       </View>
     );
   }
 
-  // While the order is frozen, the list can still hold an item that a widget has removed.
-  if (!item) return null;
-
-  const checkTimeText = describeCheckTime(item, renderOptions);
   return (
     <Swipeable
       ref={swipeableRef}
@@ -53,22 +32,7 @@ function ChecklistRow({ itemId, onToggle, onEdit, onDelete, onSwipeStart }) {
       onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <AppPressable
-        role="checkbox"
-        aria-checked={isChecked(item)}
-        aria-label={joinLabels(item.name, checkTimeText)}
-        accessibilityHint={item.repeat ? messages.repeat : undefined}
-        accessibilityActions={[
-          { name: 'edit', label: messages.edit },
-          { name: 'delete', label: messages.delete },
-        ]}
-        onAccessibilityAction={handleAccessibilityAction}
-        ignoresDoubleTap
-        onPress={isSwiped ? undefined : () => onToggle(item)}
-        onLongPress={isSwiped ? undefined : () => onEdit(item)}
-      >
-        <ItemCard item={item} caption={checkTimeText} />
-      </AppPressable>
+      <ItemCheckbox itemId={itemId} isSwiped={isSwiped} {...itemHandlers} />
     </Swipeable>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useChecklist } from '../../hooks/useChecklist';
+import { summarizeChecklist } from '../../core/checklist';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
@@ -14,7 +15,7 @@ import { BOTTOM_BAR_HEIGHT } from './BottomBar';
 export default function EmptyChecklist({ onAdd, footer }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const { nothingToCheck } = useMessages(STATUS_MESSAGES);
-  const { status } = useChecklist();
+  const status = useAppStore(({ visibleState }) => summarizeChecklist(visibleState).status);
   const contentPadding = useContentPadding(BOTTOM_BAR_HEIGHT);
   const illustration = (
     <View style={styles.tiles}>

@@ -1,9 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEarlyCheckDate } from '../../core/checklist';
+import { getEarlyCheckDate, summarizeChecklist } from '../../core/checklist';
 import { describeCompletionTime } from '../../core/describeCheckTime';
-import { useRecords, useRenderOptions } from '../../hooks/useAppStore';
-import { useChecklist } from '../../hooks/useChecklist';
+import { useRenderOptions } from '../../hooks/useAppStore';
 import { useMessages } from '../../hooks/useMessages';
 import { usePalette } from '../../hooks/usePalette';
 import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
@@ -16,13 +16,13 @@ import Icon from '../Icon';
 import ScaleIn from '../ScaleIn';
 import ProgressRing from './ProgressRing';
 
-export default function SummaryCard() {
+function SummaryCard({ items, cycle }) {
   const palette = usePalette();
   const messages = useMessages(CHECKLIST_MESSAGES);
   const statusMessages = useMessages(STATUS_MESSAGES);
   const renderOptions = useRenderOptions();
-  const { allDoneAt } = useRecords('cycle');
-  const checklist = useChecklist();
+  const { allDoneAt } = cycle;
+  const checklist = summarizeChecklist({ items, cycle });
   const { status, remainingItems, doneItems, completedAt } = checklist;
   const isAllChecked = status === 'allChecked';
   const itemCount = remainingItems.length + doneItems.length;
@@ -74,6 +74,8 @@ export default function SummaryCard() {
     </View>
   );
 }
+
+export default memo(SummaryCard);
 
 const styles = StyleSheet.create({
   card: {

@@ -51,7 +51,7 @@ export default function ItemForm({
     setErrorMessage(null);
   }
 
-  function handleSave() {
+  function submitDraft() {
     formExit.submitAndExit(() => {
       const saveErrorMessage = onSave(values);
       setErrorMessage(saveErrorMessage);
@@ -60,7 +60,7 @@ export default function ItemForm({
     });
   }
 
-  function handleDelete() {
+  function submitDeletion() {
     formExit.submitAndExit(() => {
       onDelete();
       return true;
@@ -74,7 +74,7 @@ export default function ItemForm({
   return (
     <FormScreen
       header={<ScreenHeader title={title} onClose={navigation.goBack} />}
-      footer={<Button label={commonMessages.save} onPress={handleSave} />}
+      footer={<Button label={commonMessages.save} onPress={submitDraft} />}
     >
       <ScreenScrollView
         ref={scrollViewRef}
@@ -93,7 +93,7 @@ export default function ItemForm({
           lengthLimit={MAX_ITEM_NAME_LENGTH}
           errorMessage={errorMessage}
           onChangeText={handleNameChange}
-          onSubmitEditing={handleSave}
+          onSubmitEditing={submitDraft}
           onLayout={onFieldLayout}
         />
         <RepeatSwitch value={repeat} onChange={setRepeat} />
@@ -103,7 +103,7 @@ export default function ItemForm({
             variant="tonalDanger"
             iconName="trash-can-outline"
             label={commonMessages.delete}
-            onPress={handleDelete}
+            onPress={submitDeletion}
           />
         )}
       </ScreenScrollView>
