@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      input {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -89,8 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderWidth: 2,
     borderRadius: RADII.card,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 18,
   },

@@ -1,6 +1,6 @@
 import { MAX_COUNTER_COUNT, MAX_COUNTER_VALUE } from './limits';
 import { counterNameSchema, getNameErrorCode, normalizeName } from './names';
-import { clamp } from '../utils/clamp';
+import { clampNumber } from '../utils/clampNumber';
 import { findById, removeById, updateById } from '../utils/records';
 
 export function getAddCounterErrorCode({ counters }, { counterId, name }) {
@@ -40,7 +40,7 @@ export function deleteCounter(state, { counterId }) {
 function updateCounterValue(state, counterId, now, getNextValue) {
   const counter = findById(state.counters, counterId);
   if (!counter) return state;
-  const value = clamp(getNextValue(counter.value), 0, MAX_COUNTER_VALUE);
+  const value = clampNumber(getNextValue(counter.value), 0, MAX_COUNTER_VALUE);
   if (value === counter.value) return state;
   const counters = updateById(state.counters, counterId, { value, updatedAt: now.toISOString() });
   return { ...state, counters };

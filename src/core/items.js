@@ -3,7 +3,7 @@ import { completeCycleIfAllChecked } from './cycle';
 import { pickIconKey } from './icons/pickIconKey';
 import { MAX_ITEM_COUNT } from './limits';
 import { getNameErrorCode, itemNameSchema, normalizeName } from './names';
-import { clamp } from '../utils/clamp';
+import { clampNumber } from '../utils/clampNumber';
 import { findById, removeById, updateById } from '../utils/records';
 
 function getEditableFields({ name, repeat, manualIconKey }) {
@@ -54,7 +54,7 @@ export function deleteItem(state, { itemId }, now) {
 export function moveItem(state, { itemId, offset }) {
   const items = sortItems(state.items);
   const sourceIndex = items.findIndex((item) => item.id === itemId);
-  const targetIndex = clamp(sourceIndex + offset, 0, items.length - 1);
+  const targetIndex = clampNumber(sourceIndex + offset, 0, items.length - 1);
   if (sourceIndex === -1 || sourceIndex === targetIndex) return state;
 
   const [movedItem] = items.splice(sourceIndex, 1);

@@ -30,7 +30,7 @@ test('at 200% text, the time of a 30-character item is not clipped', async ({ pa
   await openWithDoubledText(page, 'checklist-long-names');
   const timeText = page.getByText('last checked yesterday 10:48 PM').first();
 
-  await timeText.scrollIntoViewIfNeeded();
+  await timeText.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
   await expect(timeText).toBeInViewport({ ratio: 1 });
 });

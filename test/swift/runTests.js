@@ -20,7 +20,8 @@ function writeFixtures() {
 async function runTests() {
   await writeCoreBundle(PROJECT_ROOT);
   writeFixtures();
-  process.exitCode = runSwift(['test', ...process.argv.slice(2)]).status ?? 1;
+  process.exitCode =
+    runSwift(['test', '--disable-swift-testing', ...process.argv.slice(2)]).status ?? 1;
 }
 
 if (hasSwiftToolchain()) {

@@ -1,3 +1,3 @@
-export function clamp(value, minimum, maximum) {
+export function clampNumber(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }
