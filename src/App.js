@@ -30,35 +30,29 @@ const SCREEN_LOADERS = {
   ErrorLog: () => require('./screens/ErrorLogScreen').default,
 };
 
-const LINKING_CONFIG = {
-  prefixes: [LINK_PREFIX],
-  config: { initialRouteName: 'Checklist', screens: { AddItem: ADD_ITEM_PATH } },
-  // Any app can open a link, so its query string must not become route parameters.
-  getStateFromPath: (path, config) => getStateFromPath(path.split('?')[0], config),
-};
-
-// Only Android has the `WidgetChooserScreen` adapter; iOS configures a widget in a system sheet.
-const LINKING_CONFIG_WITH_CHOOSER = {
-  ...LINKING_CONFIG,
-  config: {
-    ...LINKING_CONFIG.config,
-    screens: {
-      ...LINKING_CONFIG.config.screens,
-      WidgetChooser: CHOOSER_PATH_PATTERN,
-    },
-  },
-};
+function buildLinkingConfig({ getInitialUrl, WidgetChooserScreen }) {
+  const screens = { AddItem: ADD_ITEM_PATH };
+  // Only Android has this adapter; iOS configures a widget in a system sheet.
+  if (WidgetChooserScreen) screens.WidgetChooser = CHOOSER_PATH_PATTERN;
+  return {
+    prefixes: [LINK_PREFIX],
+    config: { initialRouteName: 'Checklist', screens },
+    getInitialURL: getInitialUrl,
+    // Any app can open a link, so its query string must not become route parameters.
+    getStateFromPath: (path, config) => getStateFromPath(path.split('?')[0], config),
+  };
+}
 
 function AppNavigator() {
-  const { getInitialUrl, WidgetChooserScreen } = useAdapters();
-  const linkingConfig = WidgetChooserScreen ? LINKING_CONFIG_WITH_CHOOSER : LINKING_CONFIG;
+  const adapters = useAdapters();
+  const { WidgetChooserScreen } = adapters;
   const palette = usePalette();
   const shouldReduceMotion = useReduceMotion();
   const isOnboarded = useAppStore((store) => store.visibleState.settings.onboarded);
 
   return (
     <NavigationContainer
-      linking={{ ...linkingConfig, getInitialURL: getInitialUrl }}
+      linking={buildLinkingConfig(adapters)}
       theme={{
         ...DefaultTheme,
         colors: { ...DefaultTheme.colors, background: palette.background },

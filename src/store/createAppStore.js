@@ -26,7 +26,7 @@ export function createAppStore(adapters) {
       setState({
         ...changes,
         visibleState: committedState && replayCommands(committedState, pendingCommands, now).state,
-        // Screens use `now` only for its day; a stable identity keeps unchanged rows from rendering.
+        // Rows use `now` only for its day; a stable identity keeps unchanged ones from rendering.
         renderOptions: isSameDay(now, renderOptions.now)
           ? renderOptions
           : { ...renderOptions, now },

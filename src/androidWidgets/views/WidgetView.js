@@ -15,6 +15,7 @@ import { FILL_PARENT } from './layoutStyles';
 import MessageLayout from './MessageLayout';
 import NextCardLayout from './NextCardLayout';
 import StepperLayout from './StepperLayout';
+import { selectColors } from '../../core/widgets/selectColors';
 
 const LAYOUTS = {
   compact: CompactLayout,
@@ -30,9 +31,7 @@ const LAYOUTS = {
 const CORNER_RADII_DP = { circular: 16, rectangular: 18, small: 22, medium: 22, large: 22 };
 
 export default function WidgetView({ model, frame, widgetId, colorScheme }) {
-  const colors = Object.fromEntries(
-    Object.entries(model.colors).map(([name, pair]) => [name, pair[colorScheme]]),
-  );
+  const colors = selectColors(model.colors, colorScheme);
   const backgroundGradient = {
     from: colors.backgroundStart,
     to: colors.backgroundEnd,

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { summarizeChecklist } from '../../core/checklist';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { CHECKLIST_MESSAGES } from '../../locales/checklistMessages';
 import { STATUS_MESSAGES } from '../../locales/statusMessages';
@@ -16,7 +15,6 @@ export default function EmptyChecklist({ onAdd, footer }) {
   const messages = useMessages(CHECKLIST_MESSAGES);
   const { nothingToCheck } = useMessages(STATUS_MESSAGES);
   const status = useAppStore(({ visibleState }) => summarizeChecklist(visibleState).status);
-  const contentPadding = useContentPadding(BOTTOM_BAR_HEIGHT);
   const illustration = (
     <View style={styles.tiles}>
       <IconTile glyphName="fire" tintName="orange" size={66} style={styles.leftTile} />
@@ -26,7 +24,7 @@ export default function EmptyChecklist({ onAdd, footer }) {
   );
 
   return (
-    <ScreenScrollView contentContainerStyle={[styles.content, contentPadding]}>
+    <ScreenScrollView bottomMargin={BOTTOM_BAR_HEIGHT} contentContainerStyle={styles.content}>
       <View>
         <StatusMessage
           illustration={illustration}

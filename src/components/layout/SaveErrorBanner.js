@@ -5,8 +5,7 @@ import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { STORAGE_MESSAGES } from '../../locales/storageMessages';
 import { FIXED_BAR_MAX_FONT_SCALE } from '../../theme/typography';
-import AppText from '../AppText';
-import Banner from '../Banner';
+import RetryBanner from '../RetryBanner';
 
 export default function SaveErrorBanner() {
   const messages = useMessages(STORAGE_MESSAGES);
@@ -17,24 +16,12 @@ export default function SaveErrorBanner() {
   if (!hasSaveFailed) return null;
   return (
     <View style={contentPadding}>
-      <Banner
-        variant="danger"
-        iconName="alert-circle-outline"
-        actionLabel={messages.retry}
-        onAction={loadSnapshot}
-      >
-        <AppText
-          role="alert"
-          variant="labelBold"
-          color="danger"
-          maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
-        >
-          {messages.saveErrorTitle}
-        </AppText>
-        <AppText variant="caption" maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
-          {messages.saveErrorDescription}
-        </AppText>
-      </Banner>
+      <RetryBanner
+        title={messages.saveErrorTitle}
+        description={messages.saveErrorDescription}
+        onRetry={loadSnapshot}
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
+      />
     </View>
   );
 }

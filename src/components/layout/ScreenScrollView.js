@@ -2,8 +2,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useContentPadding } from '../../hooks/useContentPadding';
 
-export default function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }) {
-  const contentPadding = useContentPadding();
+export default function ScreenScrollView({
+  bottomMargin,
+  contentContainerStyle,
+  ...scrollViewProps
+}) {
+  const contentPadding = useContentPadding(bottomMargin);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

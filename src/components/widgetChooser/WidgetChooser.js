@@ -6,14 +6,12 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContentPadding } from '../../hooks/useContentPadding';
 import { useMessages } from '../../hooks/useMessages';
 import { useWidgetSelection } from '../../hooks/useWidgetSelection';
-import { STORAGE_MESSAGES } from '../../locales/storageMessages';
 import { WIDGET_CHOOSER_MESSAGES } from '../../locales/widgetChooserMessages';
 import { WIDGET_MESSAGES } from '../../locales/widgetMessages';
-import AppText from '../AppText';
-import Banner from '../Banner';
 import Screen from '../layout/Screen';
 import ScreenHeader from '../layout/ScreenHeader';
 import ScreenScrollView from '../layout/ScreenScrollView';
+import RetryBanner from '../RetryBanner';
 
 const CONTENT_BY_KIND = {
   singleItem: { titleKey: 'chooseItem', Options: ItemOptions },
@@ -25,7 +23,6 @@ export default function WidgetChooser({ widgetKind, widgetId, onSaved, onCancel 
   const { titleKey, Options } = CONTENT_BY_KIND[widgetKind];
   const title = useMessages(WIDGET_MESSAGES)[titleKey];
   const { saveError } = useMessages(WIDGET_CHOOSER_MESSAGES);
-  const { retry } = useMessages(STORAGE_MESSAGES);
   const { paddingLeft, paddingRight } = useContentPadding();
   const { saveSelection, failedSelection } = useWidgetSelection(widgetId, onSaved);
 
@@ -35,16 +32,7 @@ export default function WidgetChooser({ widgetKind, widgetId, onSaved, onCancel 
     <Screen header={<ScreenHeader title={title} onClose={onCancel} />}>
       {failedSelection && (
         <View style={{ paddingLeft, paddingRight }}>
-          <Banner
-            variant="danger"
-            iconName="alert-circle-outline"
-            actionLabel={retry}
-            onAction={() => saveSelection(failedSelection)}
-          >
-            <AppText role="alert" variant="labelBold" color="danger">
-              {saveError}
-            </AppText>
-          </Banner>
+          <RetryBanner title={saveError} onRetry={() => saveSelection(failedSelection)} />
         </View>
       )}
       <ScreenScrollView>

@@ -10,6 +10,7 @@ import MessageLayout from './MessageLayout';
 import NextCardLayout from './NextCardLayout';
 import StepperLayout from './StepperLayout';
 import { WidgetPreviewContext } from './useWidgetPreview';
+import { selectColors } from '../../core/widgets/selectColors';
 import { useAppColorScheme, usePalette } from '../../hooks/usePalette';
 
 const LAYOUTS = {
@@ -34,12 +35,6 @@ function getLockScreenColors({ lockWidgetFill: fill, onHeader: white }) {
     secondaryText: white,
     accent: white,
   };
-}
-
-function selectColors(colorPairs, colorScheme) {
-  return Object.fromEntries(
-    Object.entries(colorPairs).map(([name, pair]) => [name, pair[colorScheme]]),
-  );
 }
 
 /** Draws a widget `model`. A tap calls `onCommand(command)` or `onOpenUrl(url)`. */

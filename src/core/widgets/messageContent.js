@@ -1,6 +1,7 @@
 import { STATUS_MESSAGES } from '../../locales/statusMessages';
 import { WIDGET_MESSAGES } from '../../locales/widgetMessages';
 import { formatTimePhrase } from '../../utils/formatTime';
+import { joinLabels } from '../../utils/joinLabels';
 import { describeCompletionTime } from '../describeCheckTime';
 import { ADD_ITEM_URL } from '../links';
 import { buildAddButton, buildSymbolIcon, CHECK_MARK_ICON } from './elements';
@@ -41,7 +42,7 @@ function buildAllCheckedBody({ state, checklist, widgetConfig, renderOptions }) 
     icon: CHECK_MARK_ICON,
     title: WIDGET_MESSAGES[language].allChecked,
     caption: captionParts.join(' · '),
-    accessibilityLabel: [STATUS_MESSAGES[language].allChecked, ...captionParts].join(', '),
+    accessibilityLabel: joinLabels(STATUS_MESSAGES[language].allChecked, ...captionParts),
   };
 }
 

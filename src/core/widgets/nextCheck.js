@@ -1,4 +1,5 @@
 import { WIDGET_MESSAGES } from '../../locales/widgetMessages';
+import { joinLabels } from '../../utils/joinLabels';
 import { getNextItemIndex } from '../widgetPaging';
 import { buildCheckElement, buildSymbolIcon, GRADIENT_WIDGET_COLORS } from './elements';
 import { getDistinctCaption } from './getDistinctCaption';
@@ -22,7 +23,7 @@ export function buildNextCheckContent(context) {
   const remainingText = messages.left(remainingItems.length);
   const body = {
     ...buildCheckElement(item, language),
-    accessibilityLabel: `${messages.checkLabel(item.name)}, ${remainingText}`,
+    accessibilityLabel: joinLabels(messages.checkLabel(item.name), remainingText),
   };
 
   if (context.widgetConfig.size === 'circular') {
